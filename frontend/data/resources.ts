@@ -1,0 +1,10 @@
+import { compact } from 'es-toolkit';
+
+import type { PackSource } from './packSource';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+
+/** Returns the ids of the items that have resource markers on the map. */
+export const getResourceItemIds = memoizeByIdentity((pack: PackSource): ReadonlySet<string> => {
+  const resourceMarkers = pack.getTable('markers').filter((marker) => marker.type === 'resource');
+  return new Set(compact(resourceMarkers.map((marker) => marker.refId)));
+});
