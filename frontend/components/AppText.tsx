@@ -1,0 +1,37 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { type ColorName, TEXT_VARIANTS } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+
+type Props = TextProps & {
+  variant?: keyof typeof TEXT_VARIANTS;
+  color?: ColorName;
+  align?: 'center' | 'right';
+};
+
+export default function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: Props) {
+  const { colors } = useTheme();
+
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        styles.text,
+        TEXT_VARIANTS[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'] },
+});

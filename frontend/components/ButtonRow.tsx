@@ -1,0 +1,22 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+
+type Props = {
+  children: ReactNode;
+};
+
+/** Lays controls side by side, and stacks them when their labels do not fit. */
+export default function ButtonRow({ children }: Props) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+});

@@ -1,0 +1,31 @@
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { SPACING } from '../constants/theme';
+
+/** Leaves room for a field's error and the button under it. */
+const KEYBOARD_CLEARANCE = 120;
+
+type Props = Pick<ScrollViewProps, 'children' | 'refreshControl'>;
+
+/** The scrolling body of a detail or form screen. It keeps the focused field above the keyboard. */
+export default function ScrollContent({ children, refreshControl }: Props) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    >
+      <View style={styles.content}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xl,
+  },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+import Touchable from './Touchable';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+
+type Props<Value> = {
+  options: readonly { value: Value; label: string }[];
+  selectedValue: Value;
+  onChange: (value: Value) => void;
+};
+
+export default function SegmentedControl<Value extends string>({
+  options,
+  selectedValue,
+  onChange,
+}: Props<Value>) {
+  const { colors } = useTheme();
+
+  return (
+    <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+      {options.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
+              <AppText
+                variant="smallBold"
+                align="center"
+                color={isSelected ? 'onPrimary' : 'textMuted'}
+              >
+                {label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: 2, borderRadius: RADIUS.control },
+  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 2 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: SPACING.xs,
+    borderRadius: RADIUS.control - 3,
+  },
+});
