@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import FilterChip from '../../../components/FilterChip';
+import Portrait from '../../../components/Portrait';
+import { ELEMENTS, type ElementType } from '../../../constants/game';
+import { ELEMENT_GLYPHS } from '../../../constants/glyphs/commonGlyphs';
+import { useActivePack } from '../../../context/PackContext';
+import { useTheme } from '../../../context/ThemeContext';
+
+type Props = {
+  selectedElements: readonly ElementType[];
+  onChange: (elements: ElementType[]) => void;
+};
+
+export default function ElementFilterChip({ selectedElements, onChange }: Props) {
+  const { t } = useTranslation();
+  const { texts } = useActivePack();
+  const { tones } = useTheme();
+  const options = ELEMENTS.map((element) => ({
+    value: element,
+    label: texts.getElementName(element),
+    leading: <Portrait glyph={ELEMENT_GLYPHS[element]} tone={tones[element]} size={36} />,
+  }));
+
+  return (
+    <FilterChip
+      label={t('catalog.element')}
+      options={options}
+      selectedValues={selectedElements}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Touchable from '../../../components/Touchable';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
+import { useActivePack } from '../../../context/PackContext';
+import { useTheme } from '../../../context/ThemeContext';
+import type { Creature } from '../../../data/schema/creature';
+import { formatCreatureNumber } from '../../../data/species';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import CreaturePortrait from '../../catalog/components/CreaturePortrait';
+import ElementBadge from '../../catalog/components/ElementBadge';
+import CaughtCheckbox from '../../catches/components/CaughtCheckbox';
+import { useIsDone } from '../../progress/progressStore';
+import { getSortValue, type IndexSort } from '../indexQuery';
+
+type Props = {
+  creature: Creature;
+  sort: IndexSort;
+};
+
+function CreatureTile({ creature, sort }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { texts } = useActivePack();
+  const navigation = useAppNavigation();
+  const isCaught = useIsDone('creature', creature.id);
+  const surfaceColors = isCaught
+    ? { backgroundColor: colors.successSurface, borderColor: colors.successBorder }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        onPress={() => navigation.navigate('CreatureDetail', { creatureId: creature.id })}
+        style={[styles.tile, surfaceColors]}
+      >
+        <AppText variant="captionBold" color="textMuted" style={styles.number}>
+          {formatCreatureNumber(creature)}
+        </AppText>
+        <CreaturePortrait creature={creature} size={68} />
+        <View style={styles.labels}>
+          <AppText variant="smallBold" align="center">
+            {texts.getName(creature)}
+          </AppText>
+          {(sort.kind === 'stat' || sort.kind === 'work') && (
+            <AppText variant="caption" color="textMuted" align="center">
+              {t('common.labelWithCount', {
+                label:
+                  sort.kind === 'stat'
+                    ? t(`catalog.stats.${sort.statName}`)
+                    : texts.getWorkName(sort.workType),
+                total: getSortValue(creature, sort),
+              })}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.elements}>
+          {creature.elements.map((element) => (
+            <ElementBadge
+              key={element}
+              element={element}
+              isLabelHidden={creature.elements.length > 1}
+            />
+          ))}
+        </View>
+      </Touchable>
+      {!creature.isBoss && <CaughtCheckbox species={creature} style={styles.checkbox} />}
+    </View>
+  );
+}
+
+export default memo(CreatureTile);
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, padding: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingTop: 20,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADIUS.card,
+  },
+  number: { position: 'absolute', top: 6, left: 9 },
+  labels: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  elements: { flexDirection: 'row', gap: SPACING.xs, maxWidth: '100%' },
+  checkbox: { position: 'absolute', top: 2, right: 2 },
+});

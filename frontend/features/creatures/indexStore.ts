@@ -1,0 +1,30 @@
+import { create } from 'zustand';
+
+import { EMPTY_FILTERS, type IndexFilters, type IndexSort } from './indexQuery';
+
+type IndexState = {
+  query: string;
+  filters: IndexFilters;
+  isCaughtHidden: boolean;
+  sort: IndexSort;
+};
+
+export const useIndexStore = create<IndexState>(() => ({
+  query: '',
+  filters: EMPTY_FILTERS,
+  isCaughtHidden: false,
+  sort: { kind: 'number' },
+}));
+
+export function updateIndexFilters(changes: Partial<IndexFilters>): void {
+  useIndexStore.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));
+}
+
+export function clearIndexFilters(): void {
+  useIndexStore.setState({ filters: EMPTY_FILTERS, isCaughtHidden: false });
+}
+
+export function clearIndexSearch(): void {
+  clearIndexFilters();
+  useIndexStore.setState({ query: '' });
+}
