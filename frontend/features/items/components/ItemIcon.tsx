@@ -1,0 +1,23 @@
+import TonedPortrait, { type PortraitAppearance } from './TonedPortrait';
+import { useActivePack } from '../../../context/PackContext';
+import { getIconUris } from '../../../data/icons';
+import type { Item } from '../../../data/schema/item';
+import { getItemGlyph } from '../itemGlyph';
+import { getItemRarity, RARITY_TONES } from '../itemRarity';
+
+type Props = PortraitAppearance & {
+  item: Item;
+};
+
+export default function ItemIcon({ item, ...appearance }: Props) {
+  const { pack } = useActivePack();
+
+  return (
+    <TonedPortrait
+      glyph={getItemGlyph(item)}
+      imageUri={getIconUris(pack).items.get(item.id)}
+      tone={RARITY_TONES[getItemRarity(item)]}
+      {...appearance}
+    />
+  );
+}

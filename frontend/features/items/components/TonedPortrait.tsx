@@ -1,0 +1,30 @@
+import type { GlyphName } from '../../../assets/glyphs.generated';
+import Portrait from '../../../components/Portrait';
+import type { ToneName } from '../../../constants/theme';
+import { useTheme } from '../../../context/ThemeContext';
+
+export type PortraitAppearance = {
+  size?: number;
+  /** Uses a plain disc, for a background that already has the tone. */
+  isOnTone?: boolean;
+};
+
+type Props = PortraitAppearance & {
+  glyph: GlyphName;
+  imageUri?: string;
+  tone: ToneName;
+};
+
+export default function TonedPortrait({ glyph, imageUri, tone, size = 44, isOnTone }: Props) {
+  const { colors, tones } = useTheme();
+  const { surface, text } = tones[tone];
+
+  return (
+    <Portrait
+      glyph={glyph}
+      imageUri={imageUri}
+      tone={{ surface: isOnTone ? colors.surface : surface, text }}
+      size={size}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import type { TFunction } from 'i18next';
+
+import { getItemRarity } from './itemRarity';
+import type { Item } from '../../data/schema/item';
+import { joinDetails } from '../../utils/joinDetails';
+
+export function getRarityLabel(t: TFunction, item: Item): string {
+  return t(`items.rarities.${getItemRarity(item)}`);
+}
+
+/** Returns text such as "Epic · Weapon". */
+export function getItemSummary(t: TFunction, item: Item): string {
+  return joinDetails(getRarityLabel(t, item), t(`items.categories.${item.category}`));
+}
