@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../../test/renderApp';
+import { setCatchCount } from '../../progress/progressStore';
+
+it('invites the user to begin while nothing is done', async () => {
+  await renderApp('tracker');
+
+  expect(screen.getByText('Mark creatures as caught to begin')).toBeOnTheScreen();
+});
+
+it('shows the count for progress that still rounds to 0.0%', async () => {
+  setCatchCount('SheepBall', 1);
+
+  await renderApp('tracker');
+
+  expect(screen.getByText('1 of 2,912')).toBeOnTheScreen();
+  expect(screen.queryByText('Mark creatures as caught to begin')).not.toBeOnTheScreen();
+});
+
+it('raises a category when a missing record is ticked in place', async () => {
+  const { user } = await renderApp('tracker');
+
+  await user.press(screen.getByRole('radio', { name: /Bosses/ }));
+  await user.press(screen.getByRole('checkbox', { name: 'Beaten: Zoe & Grizzbolt' }));
+
+  expect(screen.getByText('1 / 103')).toBeOnTheScreen();
+});
+
+it('returns a ticked record to the list on undo', async () => {
+  const { user } = await renderApp('tracker');
+  await user.press(screen.getByRole('checkbox', { name: 'Caught: Lamball' }));
+
+  await user.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(screen.getByRole('checkbox', { name: 'Caught: Lamball' })).not.toBeChecked();
+});
+
+it('searches the missing records', async () => {
+  const { user } = await renderApp('tracker');
+
+  await user.press(screen.getByRole('button', { name: 'Search what’s missing' }));
+  await user.paste(screen.getByRole('searchbox'), 'anubis');
+
+  expect(screen.getAllByRole('checkbox')).toEqual([
+    screen.getByRole('checkbox', { name: 'Caught: Anubis' }),
+  ]);
+});
