@@ -9,6 +9,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import ErrorBoundary from './ErrorBoundary';
 import StorageProblemBanner from './StorageProblemBanner';
+import { useNativeTheme } from './useNativeTheme';
+import { useQueryFocus } from './useQueryFocus';
 import { createQueryClient } from '../api/queryClient';
 import OverlayHost from '../components/overlay/OverlayHost';
 import { PackContext } from '../context/PackContext';
@@ -33,6 +35,9 @@ export default function AppProviders({ services, children }: Props) {
     () => ({ pack: bundledPack, texts: createGameTexts(bundledPack, language) }),
     [language],
   );
+
+  useNativeTheme(theme);
+  useQueryFocus();
 
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
