@@ -10,6 +10,9 @@ export const MAX_IV = 100;
 export const IV_STATS = ['hp', 'atk', 'def'] as const;
 export type IvStat = (typeof IV_STATS)[number];
 
+export const ivsSchema = z.partialRecord(z.enum(IV_STATS), z.int().min(0).max(MAX_IV));
+export type Ivs = z.infer<typeof ivsSchema>;
+
 /** One creature that the user owns. */
 export const individualSchema = z.object({
   id: z.string(),
@@ -18,7 +21,7 @@ export const individualSchema = z.object({
   gender: z.enum(GENDERS),
   passiveIds: z.array(z.string()).max(MAX_PASSIVE_COUNT),
   /** A missing stat is unknown. */
-  ivs: z.partialRecord(z.enum(IV_STATS), z.int().min(0).max(MAX_IV)).optional(),
+  ivs: ivsSchema.optional(),
   level: z.int().positive().optional(),
   /** The world whose save import added it. A manual entry has none. */
   worldId: z.string().optional(),

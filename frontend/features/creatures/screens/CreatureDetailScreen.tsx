@@ -8,6 +8,7 @@ import { useActivePack } from '../../../context/PackContext';
 import { findRecord } from '../../../data/records';
 import { openMap } from '../../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../../types/navigation';
+import BreedCard from '../../breeding/components/BreedCard';
 import GameDescription from '../../catalog/components/GameDescription';
 import CatchControl from '../../catches/components/CatchControl';
 import BossFightsCard from '../components/BossFightsCard';
@@ -43,6 +44,7 @@ export default function CreatureDetailScreen({ navigation, route }: ScreenProps<
       <GameDescription record={creature} />
       <StatsCard creature={creature} />
       <WorkCard creature={creature} />
+      <BreedCard creature={creature} />
       <SkillCards creature={creature} />
       <MatchupsCard creature={creature} />
       <DropsCard creature={creature} />

@@ -1,0 +1,176 @@
+import { compact, uniq } from 'es-toolkit';
+
+import { listChildIdsByRank } from './rankRule';
+import type { PackSource } from '../../data/packSource';
+import type { BreedCombo } from '../../data/schema/breedCombo';
+import type { Creature } from '../../data/schema/creature';
+import { getSpeciesId } from '../../data/species';
+import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
+import { isColorVariant } from '../catalog/creatureFamily';
+
+/** A node of the breeding graph. Searches follow these references instead of looking up ids. */
+export type Species = {
+  id: string;
+  /** The position in `BreedingTable.species`. */
+  index: number;
+  creature: Creature;
+  /** The child of a male of this species, by the `index` of the female. */
+  childByMother: (Species | undefined)[];
+  /** Every pair that produces this species, special pairs first. */
+  parentPairs: ParentPair[];
+};
+
+export type ParentPair = { parentA: Species; parentB: Species; special: boolean };
+
+export type BreedingTable = {
+  species: readonly Species[];
+  /** Also maps the id of a boss form to its species. */
+  speciesById: ReadonlyMap<string, Species>;
+};
+
+function createEmptyTable(creatures: readonly Creature[]): BreedingTable {
+  const species = creatures
+    .filter((creature) => getSpeciesId(creature) === creature.id)
+    .map((creature, index, { length }): Species => {
+      return {
+        id: creature.id,
+        index,
+        creature,
+        childByMother: new Array(length),
+        parentPairs: [],
+      };
+    });
+  const speciesById = new Map(species.map((entry) => [entry.id, entry]));
+  for (const creature of creatures) {
+    const entry = speciesById.get(getSpeciesId(creature));
+    if (entry) {
+      speciesById.set(creature.id, entry);
+    }
+  }
+  return { species, speciesById };
+}
+
+function addSpecialPair(
+  combo: BreedCombo,
+  parentA: Species,
+  parentB: Species,
+  child: Species,
+): void {
+  if (combo.parentAGender !== 'female') {
+    parentA.childByMother[parentB.index] = child;
+  }
+  if (combo.parentBGender !== 'female') {
+    parentB.childByMother[parentA.index] = child;
+  }
+  if (!findPair(child, parentA, parentB)) {
+    child.parentPairs.push({ parentA, parentB, special: true });
+  }
+}
+
+function addSpecialPairs(table: BreedingTable, breedCombos: readonly BreedCombo[]): void {
+  const colorVariants = table.species.filter(({ creature }) => isColorVariant(creature));
+
+  /** A tribe is a species and its colour variants, which share its rank and its combinations. */
+  function listTribe(speciesId: string): Species[] {
+    const species = table.speciesById.get(speciesId);
+    if (!species) {
+      return [];
+    }
+    const variants = colorVariants.filter(
+      ({ creature }) =>
+        creature.variantOf === speciesId && creature.breedRank === species.creature.breedRank,
+    );
+    return [species, ...variants];
+  }
+
+  for (const combo of breedCombos) {
+    const child = table.speciesById.get(combo.child);
+    if (!child) {
+      continue;
+    }
+    for (const parentA of listTribe(combo.parentA)) {
+      for (const parentB of listTribe(combo.parentB)) {
+        addSpecialPair(combo, parentA, parentB, child);
+      }
+    }
+  }
+}
+
+/** Applies the rank formula wherever no special combination has set a child. */
+function addRankPairs({ species, speciesById }: BreedingTable): void {
+  const childIds = listChildIdsByRank(species.map(({ creature }) => creature));
+  const childByRank = childIds.map((childId) => speciesById.get(childId));
+
+  for (const parentA of species) {
+    const { index: indexA, childByMother: childrenOfA } = parentA;
+    const rankA = parentA.creature.breedRank;
+    for (const parentB of species.slice(indexA)) {
+      const { index: indexB, childByMother: childrenOfB } = parentB;
+      // The shift is floor(sum / 2), without a function call for each of 45,000 pairs.
+      const child = childByRank[(rankA + parentB.creature.breedRank + 1) >> 1];
+      if (child && !(childrenOfA[indexB] && childrenOfB[indexA])) {
+        childrenOfA[indexB] ??= child;
+        childrenOfB[indexA] ??= child;
+        child.parentPairs.push({ parentA, parentB, special: false });
+      }
+    }
+  }
+}
+
+export function createBreedingTable(
+  creatures: readonly Creature[],
+  breedCombos: readonly BreedCombo[],
+): BreedingTable {
+  const breedingTable = createEmptyTable(creatures);
+  addSpecialPairs(breedingTable, breedCombos);
+  addRankPairs(breedingTable);
+  return breedingTable;
+}
+
+function findPair(child: Species, first: Species, second: Species): ParentPair | undefined {
+  return child.parentPairs.find(
+    ({ parentA, parentB }) =>
+      (parentA === first && parentB === second) || (parentA === second && parentB === first),
+  );
+}
+
+/** Converts a pair to its record form, with genders only where they decide the child. */
+export function createCombo({ parentA, parentB, special }: ParentPair, child: Species): BreedCombo {
+  const combo = { parentA: parentA.id, parentB: parentB.id, child: child.id, special };
+  if (parentA.childByMother[parentB.index] !== child) {
+    return { ...combo, parentAGender: 'female', parentBGender: 'male' };
+  }
+  if (parentB.childByMother[parentA.index] !== child) {
+    return { ...combo, parentAGender: 'male', parentBGender: 'female' };
+  }
+  return combo;
+}
+
+/** Returns one child, two if the parents' genders decide, or none for an unknown id. */
+export function findChildren(
+  breedingTable: BreedingTable,
+  parentAId: string,
+  parentBId: string,
+): BreedCombo[] {
+  const parentA = breedingTable.speciesById.get(parentAId);
+  const parentB = breedingTable.speciesById.get(parentBId);
+  if (!parentA || !parentB) {
+    return [];
+  }
+  const children = [parentA.childByMother[parentB.index], parentB.childByMother[parentA.index]];
+  return uniq(compact(children)).map((child) => {
+    const special = findPair(child, parentA, parentB)?.special ?? false;
+    return createCombo({ parentA, parentB, special }, child);
+  });
+}
+
+/** Returns every unordered pair that produces `childId`, special pairs first. */
+export function findParentPairs(breedingTable: BreedingTable, childId: string): BreedCombo[] {
+  const child = breedingTable.speciesById.get(childId);
+  return child ? child.parentPairs.map((pair) => createCombo(pair, child)) : [];
+}
+
+/** Returns the table of `pack`, which is built on first use. */
+export const getBreedingTable = memoizeByIdentity((pack: PackSource) =>
+  createBreedingTable(pack.getTable('creatures'), pack.getTable('breedCombos')),
+);

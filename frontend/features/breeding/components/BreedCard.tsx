@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import ParentPairRow from './ParentPairRow';
+import RestrictionNotice from './RestrictionNotice';
+import Card from '../../../components/Card';
+import Notice from '../../../components/Notice';
+import TextLink from '../../../components/TextLink';
+import { useActivePack } from '../../../context/PackContext';
+import { getRecord } from '../../../data/records';
+import type { Creature } from '../../../data/schema/creature';
+import { getSpeciesId } from '../../../data/species';
+import { openBreeding, useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useRankedPairs } from '../hooks/useRankedPairs';
+import { getPairKey } from '../parentPairs';
+
+const TOP_PAIR_COUNT = 5;
+
+type Props = {
+  creature: Creature;
+};
+
+export default function BreedCard({ creature }: Props) {
+  const { t } = useTranslation();
+  const { pack, texts } = useActivePack();
+  const navigation = useAppNavigation();
+  const species = getRecord(pack, 'creatures', getSpeciesId(creature));
+  const pairs = useRankedPairs(species.id);
+
+  return (
+    <Card
+      title={t('breeding.cardTitle', { name: texts.getName(species) })}
+      accessory={
+        pairs.length > 0 && (
+          <TextLink
+            label={t('breeding.pairCount', { count: pairs.length })}
+            onPress={() => openBreeding(navigation, { mode: 'parents', creatureId: species.id })}
+          />
+        )
+      }
+    >
+      {creature.isBoss && <Notice message={t('breeding.bossForm')} />}
+      <RestrictionNotice species={species} />
+      {pairs.slice(0, TOP_PAIR_COUNT).map((pair) => (
+        <ParentPairRow key={getPairKey(pair)} pair={pair} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Touchable from '../../../components/Touchable';
+import type { Gender } from '../../../constants/game';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
+import { useActivePack } from '../../../context/PackContext';
+import { getRecord } from '../../../data/records';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { joinDetails } from '../../../utils/joinDetails';
+import CreaturePortrait from '../../catalog/components/CreaturePortrait';
+import { useIsDone } from '../../progress/progressStore';
+
+type Props = {
+  speciesId: string;
+  gender?: Gender;
+};
+
+export default function ParentLink({ speciesId, gender }: Props) {
+  const { t } = useTranslation();
+  const { pack, texts } = useActivePack();
+  const navigation = useAppNavigation();
+  const isCaught = useIsDone('creature', speciesId);
+  const species = getRecord(pack, 'creatures', speciesId);
+  const caption = joinDetails(
+    gender && t(`catalog.genders.${gender}`),
+    isCaught && t('progress.done.creature'),
+  );
+
+  return (
+    <Touchable
+      onPress={() => navigation.push('CreatureDetail', { creatureId: speciesId })}
+      style={styles.link}
+    >
+      <CreaturePortrait creature={species} size={36} />
+      <View style={styles.labels}>
+        <AppText variant="smallBold">{texts.getName(species)}</AppText>
+        {caption !== '' && (
+          <AppText variant="caption" color={isCaught ? 'success' : 'textMuted'}>
+            {caption}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  labels: { flex: 1 },
+});
