@@ -26,6 +26,7 @@ export const structureSchema = z.object({
   /** The game's build menu group. It selects a glyph and is never displayed. */
   subtype: z.string(),
   ingredients: z.array(ingredientSchema),
+  schematicItemId: z.string().optional(),
 });
 
 export type Technology = z.infer<typeof technologySchema>;

@@ -1,7 +1,7 @@
 import type { Structure } from '@hatchlore/frontend/data/schema/technology';
 
 import type { BuildContext } from '../buildContext';
-import { readIngredients } from './itemReferences';
+import { findLegalItemId, readIngredients } from './itemReferences';
 import { getStructureNameReference } from '../text/ExportTexts';
 
 /** Builds the structures. A build object without an English name is unreleased. */
@@ -18,5 +18,6 @@ export function buildStructures({ gameExport, texts, locales }: BuildContext): S
       ),
       subtype: row.getString('TypeUIDisplay'),
       ingredients: readIngredients(gameExport, row),
+      schematicItemId: findLegalItemId(gameExport, row, 'BlueprintItemID'),
     }));
 }
