@@ -2,6 +2,7 @@ import { getElementNameKey, getWorkNameKey } from './gameTexts';
 import { ELEMENTS, WORK_TYPES } from '../constants/game';
 import type { Marker } from './schema/map';
 import type { Pack, PackTables } from './schema/pack';
+import type { Effect, RankedEffect } from './schema/skill';
 
 const TARGET_TABLES = [
   'creatures',
@@ -30,6 +31,16 @@ function listMarkerReferences({ type, refId, nameKey }: Marker): References {
   }
 }
 
+function listEffectReferences(effects: readonly (Effect | RankedEffect)[]): References {
+  return {
+    texts: effects.map((effect) => effect.subjectKey),
+    skills: effects.map((effect) => effect.skillId),
+    creatures: effects.flatMap((effect) => effect.creatureIds),
+    items: effects.flatMap((effect) => effect.itemIds),
+    structures: effects.flatMap((effect) => effect.structureIds),
+  };
+}
+
 function* listCatalogReferences(tables: PackTables): Generator<ReferenceEntry> {
   yield [
     'rules',
@@ -48,13 +59,18 @@ function* listCatalogReferences(tables: PackTables): Generator<ReferenceEntry> {
     ];
   }
   for (const skill of tables.skills) {
-    yield [`skill "${skill.id}"`, { texts: [skill.nameKey, skill.descKey] }];
+    const gearItemId = skill.kind === 'partner' ? skill.gearItemId : undefined;
+    yield [`skill "${skill.id}"`, { texts: [skill.nameKey, skill.descKey], items: [gearItemId] }];
+    yield [`an effect of skill "${skill.id}"`, listEffectReferences(skill.effects)];
   }
   for (const item of tables.items) {
     yield [
       `item "${item.id}"`,
       { texts: [item.nameKey, item.descKey], skills: [item.taughtSkillId] },
     ];
+    if (item.effects) {
+      yield [`an effect of item "${item.id}"`, listEffectReferences(item.effects)];
+    }
   }
 }
 

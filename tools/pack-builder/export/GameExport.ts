@@ -18,6 +18,8 @@ const DATA_TABLE_PATHS = {
   activeSkills: 'Waza/DT_WazaDataTable',
   learnsets: 'Waza/DT_WazaMasterLevel',
   passiveSkills: 'PassiveSkill/DT_PassiveSkill_Main',
+  partnerParameters: 'PassiveSkill/DT_PartnerSkillParameter',
+  partnerActions: 'PartnerSkill/DT_PartnerSkill',
   itemShops: 'ItemShop/DT_ItemShopCreateData',
   itemShopSettings: 'ItemShop/DT_ItemShopSettingData',
   palShops: 'PalShop/DT_PalShopCreateData',

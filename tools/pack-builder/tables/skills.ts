@@ -1,22 +1,38 @@
 import { ELEMENTS } from '@hatchlore/frontend/constants/game';
 import type {
   ActiveSkill,
+  Effect,
   PartnerSkill,
   PassiveSkill,
   Skill,
 } from '@hatchlore/frontend/data/schema/skill';
+import { round } from 'es-toolkit';
 
 import type { BuildContext } from '../buildContext';
-import { readEffects } from './effects';
+import { readCreatureEffects, readStatusEffects } from './effects';
+import { addStatusNames } from './effectTypes';
 import { getMonsterTextReference } from './monsterRows';
+import { createPartnerAbilityReader } from './partnerAbilities';
 import type { ExportRow } from '../export/ExportRow';
 import type { GameExport } from '../export/GameExport';
 import { getActiveSkillNameReference } from '../text/ExportTexts';
 
 const SKILL_NAME_TABLE = 'DT_SkillNameText_Common';
+const CENTIMETERS_PER_METER = 100;
 
 /** Species whose own row has no skills, and the row that the game uses when it joins a party. */
 const SKILL_SOURCE_IDS: Record<string, string> = { WorldTreeDragon: 'BOSS_WorldTreeDragon_otomo' };
+
+/** Effects of active skills that the game implements in code, not in a table. */
+const SCRIPTED_EFFECTS: Record<string, Effect[]> = {
+  Unique_LilyQueen_LilyHealing: [{ type: 'HealAllies', value: 0, target: 'ToSelf' }],
+};
+
+/** Conditions that a passive's description states but its exported row lacks. */
+const MISSING_CONDITIONS: Record<string, string> = {
+  GYM_MoonQueen_otomo: 'Night',
+  SakurajimaBoss: 'Night',
+};
 
 export function getSkillSourceRow(gameExport: GameExport, monsterRow: ExportRow): ExportRow {
   const sourceId = SKILL_SOURCE_IDS[monsterRow.key];
@@ -25,6 +41,10 @@ export function getSkillSourceRow(gameExport: GameExport, monsterRow: ExportRow)
 
 export function getPartnerSkillId(speciesId: string): string {
   return `PARTNERSKILL_${speciesId}`;
+}
+
+function readMeters(row: ExportRow, column: string): number {
+  return round(row.getNumber(column) / CENTIMETERS_PER_METER, 1);
 }
 
 function buildActiveSkills({ gameExport, texts, locales }: BuildContext): ActiveSkill[] {
@@ -42,32 +62,54 @@ function buildActiveSkills({ gameExport, texts, locales }: BuildContext): Active
         element: row.findEnum('Element', ELEMENTS),
         power: row.getNumber('DisplayPower'),
         cooldown: row.getNumber('CoolTime'),
+        category: row.findEnum('Category', ['Melee', 'Shot']),
+        range: { min: readMeters(row, 'MinRange'), max: readMeters(row, 'MaxRange') },
+        effects: SCRIPTED_EFFECTS[id] ?? readStatusEffects(row),
       },
     ];
   });
 }
 
-function buildPassiveSkills({ gameExport, locales }: BuildContext): PassiveSkill[] {
-  return gameExport
-    .getTable('passiveSkills')
-    .rows.filter((row) => row.getString('Category') === 'SortDisplayable')
-    .map((row) => {
-      const key = row.findString('OverrideNameTextID') ?? `PASSIVE_${row.key}`;
-      return {
-        id: row.key,
-        kind: 'passive',
-        nameKey: locales.addText(
-          `skill.${row.key}`,
-          { table: SKILL_NAME_TABLE, key },
-          row.location,
-        ),
-        rank: row.getNumber('Rank'),
-        effects: readEffects(row),
-      };
-    });
+function isDisplayable(passiveRow: ExportRow): boolean {
+  return passiveRow.getString('Category') === 'SortDisplayable';
 }
 
-function buildPartnerSkills({ species, texts, locales }: BuildContext): PartnerSkill[] {
+/**
+ * A passive keeps further effects in hidden rows named `<id>_<word>`, which no column links.
+ * `<id>_Buff` is the temporary state that one of those effects applies, so it would be a duplicate.
+ */
+function isContinuationRow(row: ExportRow, passiveId: string): boolean {
+  const [, ownerId, suffix] = /^(.+)_([a-z]+)$/i.exec(row.key) ?? [];
+  return ownerId === passiveId && suffix !== 'Buff' && !isDisplayable(row);
+}
+
+function readPassiveEffects(passiveRow: ExportRow, allRows: readonly ExportRow[]): Effect[] {
+  const ownEffects = readCreatureEffects(passiveRow).map((effect) => ({
+    ...effect,
+    condition: effect.condition ?? MISSING_CONDITIONS[passiveRow.key],
+  }));
+  const continuationRows = allRows.filter((row) => isContinuationRow(row, passiveRow.key));
+  return [...ownEffects, ...continuationRows.flatMap(readCreatureEffects)];
+}
+
+function buildPassiveSkills({ gameExport, locales }: BuildContext): PassiveSkill[] {
+  const { rows } = gameExport.getTable('passiveSkills');
+  return rows.filter(isDisplayable).map((row) => {
+    const key = row.findString('OverrideNameTextID') ?? `PASSIVE_${row.key}`;
+    return {
+      id: row.key,
+      kind: 'passive',
+      nameKey: locales.addText(`skill.${row.key}`, { table: SKILL_NAME_TABLE, key }, row.location),
+      rank: row.getNumber('Rank'),
+      effects: readPassiveEffects(row, rows),
+    };
+  });
+}
+
+function buildPartnerSkills(context: BuildContext, activeSkills: ActiveSkill[]): PartnerSkill[] {
+  const { gameExport, species, texts, locales } = context;
+  const readAbilities = createPartnerAbilityReader(context, activeSkills);
+
   return species.rows.map((row) => {
     const id = getPartnerSkillId(row.key);
     const nameReference = getMonsterTextReference(texts, row, {
@@ -79,14 +121,18 @@ function buildPartnerSkills({ species, texts, locales }: BuildContext): PartnerS
       id,
       kind: 'partner',
       nameKey: locales.addText(`skill.${id}`, nameReference, row.location),
+      element: row.findEnum('ElementType1', ELEMENTS),
+      ...readAbilities(row, getSkillSourceRow(gameExport, row).key),
     };
   });
 }
 
 export function buildSkills(context: BuildContext): Skill[] {
+  addStatusNames(context);
+  const activeSkills = buildActiveSkills(context);
   return [
-    ...buildActiveSkills(context),
+    ...activeSkills,
     ...buildPassiveSkills(context),
-    ...buildPartnerSkills(context),
+    ...buildPartnerSkills(context, activeSkills),
   ];
 }
