@@ -1,24 +1,54 @@
-from collections.abc import AsyncIterator
-from typing import Annotated
+from datetime import datetime
 
-from fastapi import Depends, Request
-from sqlalchemy import make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
-from sqlalchemy.orm import DeclarativeBase
+import asyncpg
+from sqlalchemy import DateTime, MetaData, Text, exc
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, registry
+
+POOL_SIZE = 10
+# Below the app's 8 s request timeout, so that an outage is reported as a 503.
+DATABASE_TIMEOUT_SECONDS = 5
+
+# SQLAlchemy does not wrap every error that asyncpg raises while it connects.
+DATABASE_ERRORS = (
+    exc.DBAPIError,
+    exc.TimeoutError,
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+    OSError,
+)
+
+SessionFactory = async_sessionmaker[AsyncSession]
 
 
 class Base(DeclarativeBase):
-    pass
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_name)s",
+            }
+        ),
+        type_annotation_map={datetime: DateTime(timezone=True), str: Text},
+    )
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
-    url = make_url(database_url).set(drivername="postgresql+asyncpg")
-    return create_async_engine(url, pool_pre_ping=True)
-
-
-async def get_database_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with AsyncSession(request.state.engine, expire_on_commit=False) as session:
-        yield session
-
-
-DatabaseSession = Annotated[AsyncSession, Depends(get_database_session)]
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg accepts libpq options such as sslmode only inside a DSN.
+        connect_args={"dsn": database_url, "timeout": DATABASE_TIMEOUT_SECONDS},
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=DATABASE_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        # Statement parameters include email addresses and purchase tokens.
+        hide_parameters=True,
+    )

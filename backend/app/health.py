@@ -4,7 +4,8 @@ from fastapi import APIRouter
 from pydantic import BaseModel
 from sqlalchemy import select
 
-from app.database import DatabaseSession
+from app.dependencies import DatabaseDep
+from app.errors import describe_errors
 
 router = APIRouter(tags=["health"])
 
@@ -13,7 +14,8 @@ class HealthResponse(BaseModel):
     status: Literal["ok"]
 
 
-@router.get("/health")
-async def get_health(database: DatabaseSession) -> HealthResponse:
+@router.get("/health", responses=describe_errors())
+async def get_health(database: DatabaseDep) -> HealthResponse:
+    """Report whether this worker can query the database."""
     await database.execute(select(1))
     return HealthResponse(status="ok")

@@ -1,0 +1,31 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, EmailStr, StringConstraints
+
+from app.schemas import CamelModel
+
+
+def normalize_email(email: str) -> str:
+    # Mail software decodes an RFC 2047 encoded word, which would change the recipient.
+    if "=?" in email:
+        raise ValueError("an email address must not contain an encoded word")
+    return email.lower()
+
+
+# EmailStr removes surrounding whitespace.
+NormalizedEmail = Annotated[EmailStr, AfterValidator(normalize_email)]
+
+
+class SignInCodeRequest(CamelModel):
+    email: NormalizedEmail
+
+
+class SignInRequest(CamelModel):
+    email: NormalizedEmail
+    code: Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{6}$")]
+
+
+class SignInResponse(CamelModel):
+    token: str
+    user_id: UUID
