@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import CaughtCreaturePickerSheet from './CaughtCreaturePickerSheet';
+import WorkLevels from './WorkLevels';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import { showToast } from '../../../components/overlay/overlayStore';
+import Stepper from '../../../components/Stepper';
+import { useActivePack } from '../../../context/PackContext';
+import type { Creature } from '../../../data/schema/creature';
+import CreatureRow from '../../catalog/components/CreatureRow';
+import type { Base } from '../basesState';
+import { unassignCreature } from '../basesStore';
+import { useWorkerAssignment } from '../hooks/useWorkerAssignment';
+import { countWorkers, type WorkerGroup } from '../workCoverage';
+
+type Props = {
+  base: Base;
+  workerGroups: readonly WorkerGroup[];
+};
+
+export default function WorkersCard({ base, workerGroups }: Props) {
+  const { t } = useTranslation();
+  const { pack, texts } = useActivePack();
+  const { getAvailability, addWorker } = useWorkerAssignment(base);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function removeWorker({ creature, qty }: WorkerGroup) {
+    unassignCreature(base.id, creature.id);
+    if (qty === 1) {
+      showToast({
+        message: t('bases.workers.removed', { name: texts.getName(creature) }),
+        action: { label: t('common.undo'), onPress: () => addWorker(creature) },
+      });
+    }
+  }
+
+  function renderAvailability(species: Creature) {
+    const { freeCount, catchCount } = getAvailability(species);
+    return (
+      <>
+        <AppText variant="small" color={freeCount > 0 ? 'success' : 'textMuted'}>
+          {t('catches.free', { freeCount, catchCount })}
+        </AppText>
+        <WorkLevels creature={species} />
+      </>
+    );
+  }
+
+  return (
+    <Card
+      title={t('bases.workers.title')}
+      accessory={t('tracker.fraction', {
+        done: countWorkers(workerGroups),
+        total: pack.getTable('rules').maxBaseWorkerCount,
+      })}
+    >
+      {workerGroups.length === 0 && <AppText color="textMuted">{t('bases.workers.none')}</AppText>}
+      <Button icon="add" label={t('catches.add')} onPress={() => setIsPickerOpen(true)} />
+      {workerGroups.map((group) => (
+        <CreatureRow
+          key={group.creature.id}
+          creature={group.creature}
+          subtitle={<WorkLevels creature={group.creature} />}
+          controls={
+            <Stepper
+              label={texts.getName(group.creature)}
+              value={group.qty}
+              min={0}
+              // No maximum: an add past the catch count must be refused with its explanation.
+              max={Infinity}
+              onChange={(qty) =>
+                qty > group.qty ? addWorker(group.creature) : removeWorker(group)
+              }
+            />
+          }
+        />
+      ))}
+      {isPickerOpen && (
+        <CaughtCreaturePickerSheet
+          title={t('catches.add')}
+          renderSubtitle={renderAvailability}
+          onSelect={addWorker}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
