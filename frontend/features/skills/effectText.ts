@@ -54,6 +54,7 @@ const ITEM_TYPES = [
 ] as const;
 
 const NAME_SEPARATOR = ' / ';
+const SIGNED_VALUE = /^[+−×]/;
 
 function describeTarget(t: TFunction, target: string, names: string): string | undefined {
   // Equipment says ToOtomo for the same creature that skills call ToActiveOtomo.
@@ -111,9 +112,14 @@ export function describeEffect(context: WordingContext, effect: Effect): EffectT
   };
 }
 
+/** A sign separates a value from its label well enough. Any other value needs punctuation. */
+function appendValue(t: TFunction, label: string, value: string): string {
+  return SIGNED_VALUE.test(value) ? `${label} ${value}` : t('effects.withValue', { label, value });
+}
+
 function summarizeEffect(context: WordingContext, effect: Effect): string {
   const { label, value, qualifiers, links } = describeEffect(context, effect);
-  const text = compact([label, value]).join(' ');
+  const text = value === undefined ? label : appendValue(context.t, label, value);
   // The qualifiers already name the species.
   const names = links.filter((link) => link.table !== 'creatures').map((link) => link.name);
   const details = [...qualifiers, ...names].join(', ');

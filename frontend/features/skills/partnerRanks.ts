@@ -1,3 +1,4 @@
+import { getEffectWording } from './effectWordings';
 import type { Effect, PartnerSkill } from '../../data/schema/skill';
 
 /** `rank` counts from 0. A list with fewer values than ranks keeps its last value. */
@@ -10,4 +11,14 @@ export function getEffectsAtRank(skill: PartnerSkill, rank: number): Effect[] {
     ...effect,
     value: getValueAtRank(valueByRank, rank),
   }));
+}
+
+/** Whether any figure that the app shows for the skill differs between ranks. */
+export function dependsOnRank({ effects, cooldownByRank, durationByRank }: PartnerSkill): boolean {
+  const effectValues = effects
+    .filter(({ type }) => getEffectWording(type).format !== 'none')
+    .map((effect) => effect.valueByRank);
+  return [cooldownByRank, durationByRank, ...effectValues].some(
+    (values) => new Set(values).size > 1,
+  );
 }

@@ -1,12 +1,11 @@
-import AppText from '../../../components/AppText';
+import SkillSummary from './SkillSummary';
 import ListRow, { type ListRowProps } from '../../../components/ListRow';
 import Portrait from '../../../components/Portrait';
+import { useActivePack } from '../../../context/PackContext';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Skill } from '../../../data/schema/skill';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useWordingContext } from '../hooks/useWordingContext';
 import { getSkillAppearance } from '../skillAppearance';
-import { summarizeSkill } from '../skillSummary';
 
 type Props = Partial<ListRowProps> & {
   skill: Skill;
@@ -14,19 +13,15 @@ type Props = Partial<ListRowProps> & {
 
 /** A row with a skill's glyph, name and summary. By default it opens the skill's detail screen. */
 export default function SkillRow({ skill, ...rowProps }: Props) {
-  const context = useWordingContext();
+  const { texts } = useActivePack();
   const { tones } = useTheme();
   const navigation = useAppNavigation();
   const { glyph, tone } = getSkillAppearance(skill);
 
   return (
     <ListRow
-      title={context.texts.getName(skill)}
-      subtitle={
-        <AppText variant="small" color="textMuted" numberOfLines={3}>
-          {summarizeSkill(context, skill)}
-        </AppText>
-      }
+      title={texts.getName(skill)}
+      subtitle={<SkillSummary skill={skill} />}
       leading={<Portrait glyph={glyph} tone={tones[tone]} size={44} />}
       onPress={() => navigation.push('SkillDetail', { skillId: skill.id })}
       {...rowProps}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import Chip from '../../../components/Chip';
+import ChipBar from '../../../components/ChipBar';
+import SearchField from '../../../components/SearchField';
+import SegmentedControl from '../../../components/SegmentedControl';
+import Toolbar from '../../../components/Toolbar';
+import { SKILL_KINDS } from '../../../constants/game';
+import ElementFilterChip from '../../catalog/components/ElementFilterChip';
+import type { SkillQuery } from '../skillQuery';
+
+type Props = {
+  query: SkillQuery;
+  onChange: (query: SkillQuery) => void;
+};
+
+export default function SkillsToolbar({ query, onChange }: Props) {
+  const { t } = useTranslation();
+  const kindOptions: { value: SkillQuery['kind']; label: string }[] = [
+    { value: 'all', label: t('common.all') },
+    ...SKILL_KINDS.map((kind) => ({ value: kind, label: t(`skills.kinds.${kind}`) })),
+  ];
+
+  return (
+    <Toolbar>
+      <SearchField
+        placeholder={t('skills.search')}
+        value={query.text}
+        onChangeText={(text) => onChange({ ...query, text })}
+      />
+      <SegmentedControl
+        options={kindOptions}
+        selectedValue={query.kind}
+        onChange={(kind) => onChange({ ...query, kind })}
+      />
+      <ChipBar>
+        <ElementFilterChip
+          selectedElements={query.elements}
+          onChange={(elements) => onChange({ ...query, elements })}
+        />
+        {query.kind !== 'partner' && (
+          <Chip
+            role="checkbox"
+            icon="swap-vertical"
+            label={t('skills.strongestFirst')}
+            isSelected={query.isStrongestFirst}
+            onPress={() => onChange({ ...query, isStrongestFirst: !query.isStrongestFirst })}
+          />
+        )}
+      </ChipBar>
+    </Toolbar>
+  );
+}
