@@ -12,3 +12,8 @@ export function getRarityLabel(t: TFunction, item: Item): string {
 export function getItemSummary(t: TFunction, item: Item): string {
   return joinDetails(getRarityLabel(t, item), t(`items.categories.${item.category}`));
 }
+
+/** Returns text such as "×1,200". */
+export function getQuantityLabel(t: TFunction, quantity: number): string {
+  return t('creatures.drops.quantity', { min: quantity });
+}

@@ -3,7 +3,7 @@ import { useActivePack } from '../../../context/PackContext';
 import { getIconUris } from '../../../data/icons';
 import type { Item } from '../../../data/schema/item';
 import { getItemGlyph } from '../itemGlyph';
-import { getItemRarity, RARITY_TONES } from '../itemRarity';
+import { getItemTone } from '../itemRarity';
 
 type Props = PortraitAppearance & {
   item: Item;
@@ -16,7 +16,7 @@ export default function ItemIcon({ item, ...appearance }: Props) {
     <TonedPortrait
       glyph={getItemGlyph(item)}
       imageUri={getIconUris(pack).items.get(item.id)}
-      tone={RARITY_TONES[getItemRarity(item)]}
+      tone={getItemTone(item)}
       {...appearance}
     />
   );

@@ -5,6 +5,8 @@ import { useTheme } from '../../../context/ThemeContext';
 
 export type PortraitAppearance = {
   size?: number;
+  /** Replaces the record's own tone. */
+  tone?: ToneName;
   /** Uses a plain disc, for a background that already has the tone. */
   isOnTone?: boolean;
 };

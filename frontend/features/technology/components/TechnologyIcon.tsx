@@ -1,10 +1,10 @@
 import { FALLBACK_STRUCTURE_GLYPH } from '../../../constants/glyphs/structureGlyphs';
 import { useActivePack } from '../../../context/PackContext';
-import { getIconUris } from '../../../data/icons';
 import type { Technology } from '../../../data/schema/technology';
+import ItemIcon from '../../items/components/ItemIcon';
+import StructureIcon from '../../items/components/StructureIcon';
 import TonedPortrait, { type PortraitAppearance } from '../../items/components/TonedPortrait';
-import { getItemGlyph } from '../../items/itemGlyph';
-import { getStructureGlyph } from '../../items/structureGlyph';
+import { isItem } from '../../items/products';
 import { POINT_TONES } from '../technologyLabels';
 import { getRewards } from '../technologyRewards';
 
@@ -12,20 +12,17 @@ type Props = PortraitAppearance & {
   technology: Technology;
 };
 
-/** The picture of the first reward, in the tone of the point type. */
+/** The icon of the first reward, in the tone of the point type. */
 export default function TechnologyIcon({ technology, ...appearance }: Props) {
   const { pack } = useActivePack();
-  const rewards = getRewards(pack, technology);
-  const [item] = rewards.items;
-  const [structure] = rewards.structures;
-  const structureGlyph = structure ? getStructureGlyph(structure) : FALLBACK_STRUCTURE_GLYPH;
+  const [reward] = getRewards(pack, technology);
+  const tone = POINT_TONES[technology.pointType];
 
-  return (
-    <TonedPortrait
-      glyph={item ? getItemGlyph(item) : structureGlyph}
-      imageUri={item && getIconUris(pack).items.get(item.id)}
-      tone={POINT_TONES[technology.pointType]}
-      {...appearance}
-    />
-  );
+  if (!reward) {
+    return <TonedPortrait glyph={FALLBACK_STRUCTURE_GLYPH} tone={tone} {...appearance} />;
+  }
+  if (isItem(reward)) {
+    return <ItemIcon item={reward} tone={tone} {...appearance} />;
+  }
+  return <StructureIcon structure={reward} tone={tone} {...appearance} />;
 }

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import ItemIcon from './ItemIcon';
+import Badge from '../../../components/Badge';
+import DetailHero, { HERO_PORTRAIT_SIZE } from '../../../components/DetailHero';
+import { useActivePack } from '../../../context/PackContext';
+import type { Item } from '../../../data/schema/item';
+import { getRarityLabel } from '../itemLabels';
+import { getItemTone } from '../itemRarity';
+
+type Props = {
+  item: Item;
+};
+
+export default function ItemHero({ item }: Props) {
+  const { t } = useTranslation();
+  const { texts } = useActivePack();
+
+  return (
+    <DetailHero
+      tone={getItemTone(item)}
+      portrait={<ItemIcon item={item} size={HERO_PORTRAIT_SIZE} isOnTone />}
+      overline={t(`items.categories.${item.category}`)}
+      title={texts.getName(item)}
+    >
+      <Badge tone="plain" icon="diamond" label={getRarityLabel(t, item)} />
+    </DetailHero>
+  );
+}

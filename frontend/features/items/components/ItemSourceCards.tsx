@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import OfferCard from './OfferCard';
+import PreviewCard from './PreviewCard';
+import RecipeCards from './RecipeCards';
+import Notice from '../../../components/Notice';
+import { useActivePack } from '../../../context/PackContext';
+import { getResourceItemIds } from '../../../data/resources';
+import type { Item } from '../../../data/schema/item';
+import { useNumberFormat } from '../../../hooks/useNumberFormat';
+import CreatureRow from '../../catalog/components/CreatureRow';
+import { getDropSummary } from '../../catalog/creatureLabels';
+import { findDropSources, findOffers, findRecipes } from '../itemSources';
+
+type Props = {
+  item: Item;
+};
+
+/** Every known way to obtain an item: recipes, drops and merchants. */
+export default function ItemSourceCards({ item }: Props) {
+  const { t } = useTranslation();
+  const { pack } = useActivePack();
+  const { formatPercent } = useNumberFormat();
+  const recipes = findRecipes(pack, item.id);
+  const dropSources = findDropSources(pack, item.id);
+  const offers = findOffers(pack, item.id);
+  const sourceCount = recipes.length + dropSources.length + offers.length;
+
+  if (sourceCount === 0 && !getResourceItemIds(pack).has(item.id)) {
+    return <Notice icon="compass" message={t('items.noSource')} />;
+  }
+  return (
+    <>
+      <RecipeCards recipes={recipes} />
+      <PreviewCard
+        title={t('items.droppedBy')}
+        rows={dropSources}
+        renderRow={({ record, drop }) => (
+          <CreatureRow
+            creature={record}
+            subtitle={getDropSummary(t, drop)}
+            value={formatPercent(drop.rate)}
+          />
+        )}
+      />
+      {offers.map((offer, index) => (
+        <OfferCard key={index} offer={offer} />
+      ))}
+    </>
+  );
+}

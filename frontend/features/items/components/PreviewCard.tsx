@@ -1,0 +1,51 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import RecordListSheet, { type RecordList, type RecordRow } from './RecordListSheet';
+import Card from '../../../components/Card';
+import TextLink from '../../../components/TextLink';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+
+const PREVIEW_ROW_COUNT = 5;
+
+type Props<Row> = RecordList<Row>;
+
+/** The first rows of a list, with a link to all of them. It renders nothing for an empty list. */
+export default function PreviewCard<Row extends RecordRow>({ title, rows, renderRow }: Props<Row>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  // The sheet is a modal, so it would cover the screen that one of its rows opens.
+  useEffect(() => navigation.addListener('blur', () => setIsSheetOpen(false)), [navigation]);
+
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <Card
+      title={title}
+      accessory={
+        rows.length > PREVIEW_ROW_COUNT && (
+          <TextLink
+            label={t('items.seeAll', { total: rows.length })}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )
+      }
+    >
+      {rows.slice(0, PREVIEW_ROW_COUNT).map((row, index) => (
+        <View key={index}>{renderRow(row)}</View>
+      ))}
+      {isSheetOpen && (
+        <RecordListSheet
+          title={title}
+          rows={rows}
+          renderRow={renderRow}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}

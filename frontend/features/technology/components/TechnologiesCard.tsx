@@ -1,0 +1,18 @@
+import TechnologyRow from './TechnologyRow';
+import type { Technology } from '../../../data/schema/technology';
+import PreviewCard from '../../items/components/PreviewCard';
+
+type Props = {
+  title: string;
+  technologies: readonly Technology[];
+};
+
+export default function TechnologiesCard({ title, technologies }: Props) {
+  return (
+    <PreviewCard
+      title={title}
+      rows={technologies.map((record) => ({ record }))}
+      renderRow={({ record }) => <TechnologyRow technology={record} />}
+    />
+  );
+}

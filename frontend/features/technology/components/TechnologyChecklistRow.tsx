@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import CostBadge from './CostBadge';
+import TechnologyRow from './TechnologyRow';
+import AppText from '../../../components/AppText';
+import WrapRow from '../../../components/WrapRow';
+import { useActivePack } from '../../../context/PackContext';
+import type { Technology } from '../../../data/schema/technology';
+import ProgressCheckbox from '../../progress/components/ProgressCheckbox';
+import { useIsDone } from '../../progress/progressStore';
+import { getRewardSummary } from '../technologyLabels';
+
+type Props = {
+  technology: Technology;
+};
+
+function TechnologyChecklistRow({ technology }: Props) {
+  const { t } = useTranslation();
+  const { pack, texts } = useActivePack();
+  const isUnlocked = useIsDone('tech', technology.id);
+
+  return (
+    <TechnologyRow
+      technology={technology}
+      variant={isUnlocked ? 'completed' : 'card'}
+      subtitle={
+        <WrapRow>
+          <CostBadge pointType={technology.pointType} cost={technology.cost} />
+          <AppText variant="small" color="textMuted" numberOfLines={2}>
+            {getRewardSummary(t, pack, texts, technology)}
+          </AppText>
+        </WrapRow>
+      }
+      controls={
+        <ProgressCheckbox kind="tech" refId={technology.id} name={texts.getName(technology)} />
+      }
+    />
+  );
+}
+
+export default memo(TechnologyChecklistRow);
