@@ -11,6 +11,7 @@ import { z } from 'zod';
 
 import { type BuildContext, createBuildContext } from './buildContext';
 import { parseExportValue } from './export/ExportRow';
+import { addMedia } from './media/addMedia';
 import { buildBreedCombos } from './tables/breedCombos';
 import { buildCreatures } from './tables/creatures';
 import { buildDungeons } from './tables/dungeons';
@@ -30,6 +31,8 @@ export type BuildOptions = {
   exportDirectory: string;
   /** Distinguishes packs of one game patch. */
   revision: number;
+  /** Adds the game's own descriptions and icons. */
+  includesMedia?: boolean;
 };
 
 function buildManifest({ gameExport }: BuildContext, revision: number): PackTables['manifest'] {
@@ -87,10 +90,11 @@ function buildTables(context: BuildContext, revision: number): PackTables {
 }
 
 /** Compiles a game export into a validated pack, without writing anything. */
-export function buildPack({ exportDirectory, revision }: BuildOptions): Pack {
+export function buildPack({ exportDirectory, revision, includesMedia }: BuildOptions): Pack {
   const context = createBuildContext(exportDirectory);
   addEnumNames(context);
-  const tables = buildTables(context, revision);
+  const factTables = buildTables(context, revision);
+  const tables = includesMedia ? addMedia(context, factTables) : factTables;
 
   const pack = parseExportValue(
     packSchema,

@@ -1,5 +1,12 @@
 import { FALLBACK_LANGUAGE, type Language } from '@hatchlore/frontend/constants/languages';
 
+import {
+  isPlaceholder,
+  type ReferenceTag,
+  replaceReferenceTags,
+  stripMarkup,
+  unwrapLines,
+} from './markup';
 import { ExportError } from '../export/ExportError';
 import type { ExportRow } from '../export/ExportRow';
 import type { GameExport } from '../export/GameExport';
@@ -7,12 +14,15 @@ import type { GameExport } from '../export/GameExport';
 /** A row of a text table, such as `{ table: 'DT_PalNameText_Common', key: 'PAL_NAME_Alpaca' }`. */
 export type TextReference = { table: string; key: string };
 
-const PLACEHOLDER =
-  /^(-+|#N\/A|dummy_text|Tentative text|exText|[a-z]{2}([-_][a-z]{2,4})?[ _-]text)$/i;
-const REFERENCE_TAG =
-  /<(itemName|mapObjectName|characterName|activeSkillName|uiCommon) id=\|([^|]+)\|[^>]*>/gi;
-const OTHER_TAG = /<[^>]*>/g;
+export const ITEM_DESCRIPTION_TABLE = 'DT_ItemDescriptionText_Common';
+
 const MAX_REFERENCE_DEPTH = 8;
+
+/** Creature ids that the game's own tags misspell. */
+const CORRECTED_CREATURE_IDS: Record<string, string> = {
+  Mothmon: 'Mothman',
+  ScorpionMan_Erectric: 'ScorpionMan_Electric',
+};
 
 export function getTextTablePath(table: string, language: Language): string {
   // Japanese is the game's source language, so it has no L10N directory.
@@ -35,15 +45,35 @@ export function getActiveSkillNameReference(skillId: string): TextReference {
   return { table: 'DT_SkillNameText_Common', key: `ACTION_SKILL_${skillId}` };
 }
 
-/** Reads the game's text tables as plain text: references resolved, markup removed. */
+/** Reads the game's text tables. A missing row and a placeholder both read as undefined. */
 export class ExportTexts {
   constructor(private readonly gameExport: GameExport) {}
 
-  /** Returns undefined if the row is missing or holds a placeholder. */
-  findText(reference: TextReference, language: Language, depth = 0): string | undefined {
-    const row = this.gameExport
-      .getTableAtPath(getTextTablePath(reference.table, language))
-      .findRow(reference.key);
+  /** Returns the text with its references resolved, and with its styles and arguments intact. */
+  findMarkup(reference: TextReference, language: Language): string | undefined {
+    return this.resolveMarkup(reference, language, 0);
+  }
+
+  /** Returns the text as one line without markup. */
+  findText(reference: TextReference, language: Language): string | undefined {
+    const markup = this.findMarkup(reference, language);
+    return markup === undefined ? undefined : unwrapLines(stripMarkup(markup), language);
+  }
+
+  findTextWithFallback(reference: TextReference, language: Language): string | undefined {
+    return this.findText(reference, language) ?? this.findText(reference, FALLBACK_LANGUAGE);
+  }
+
+  hasEnglishText(reference: TextReference): boolean {
+    return this.findMarkup(reference, FALLBACK_LANGUAGE) !== undefined;
+  }
+
+  private resolveMarkup(
+    { table, key }: TextReference,
+    language: Language,
+    depth: number,
+  ): string | undefined {
+    const row = this.gameExport.getTableAtPath(getTextTablePath(table, language)).findRow(key);
     if (!row) {
       return undefined;
     }
@@ -53,55 +83,40 @@ export class ExportTexts {
         `text references nest deeper than ${MAX_REFERENCE_DEPTH}`,
       );
     }
-    const text = row
-      .getStruct('TextData')
-      .getString('LocalizedString')
-      .replace(REFERENCE_TAG, (_match, tagName: string, id: string) =>
-        this.resolveTag(row, tagName, id, language, depth + 1),
-      )
-      .replace(OTHER_TAG, '')
-      .replace(/[ \t\r\n]+/g, ' ')
-      .trim();
-    return text === '' || PLACEHOLDER.test(text) ? undefined : text;
-  }
-
-  findTextWithFallback(
-    reference: TextReference,
-    language: Language,
-    depth = 0,
-  ): string | undefined {
-    return (
-      this.findText(reference, language, depth) ??
-      this.findText(reference, FALLBACK_LANGUAGE, depth)
+    const markup = replaceReferenceTags(
+      row.getStruct('TextData').getString('LocalizedString'),
+      (tag) => this.resolveTag(row, tag, language, depth + 1),
     );
+    return isPlaceholder(stripMarkup(markup)) ? undefined : markup;
   }
 
-  hasEnglishText(reference: TextReference): boolean {
-    return this.findText(reference, FALLBACK_LANGUAGE) !== undefined;
-  }
-
-  private resolveTag(
-    row: ExportRow,
-    tagName: string,
-    id: string,
-    language: Language,
-    depth: number,
-  ): string {
-    const text = this.findTextWithFallback(this.getTagReference(row, tagName, id), language, depth);
-    if (text === undefined) {
-      throw new ExportError(row.location, `tag ${tagName} refers to "${id}", which has no text`);
+  private resolveTag(row: ExportRow, tag: ReferenceTag, language: Language, depth: number): string {
+    const reference = this.getTagReference(row, tag);
+    const markup =
+      this.resolveMarkup(reference, language, depth) ??
+      this.resolveMarkup(reference, FALLBACK_LANGUAGE, depth);
+    if (markup === undefined) {
+      throw new ExportError(
+        row.location,
+        `tag ${tag.name} refers to "${tag.id}", which has no text`,
+      );
     }
-    return text;
+    return markup.trim();
   }
 
-  private getTagReference(row: ExportRow, tagName: string, id: string): TextReference {
-    switch (tagName.toLowerCase()) {
+  private getTagReference(row: ExportRow, { name, id }: ReferenceTag): TextReference {
+    switch (name.toLowerCase()) {
       case 'itemname':
         return getItemNameReference(this.gameExport.getTable('items').getRow(id, row));
+      case 'itemdescription':
+        return { table: ITEM_DESCRIPTION_TABLE, key: id };
       case 'mapobjectname':
         return getStructureNameReference(id);
       case 'charactername':
-        return { table: 'DT_PalNameText_Common', key: `PAL_NAME_${id}` };
+        return {
+          table: 'DT_PalNameText_Common',
+          key: `PAL_NAME_${CORRECTED_CREATURE_IDS[id] ?? id}`,
+        };
       case 'activeskillname':
         return getActiveSkillNameReference(id);
       default:
