@@ -1,6 +1,8 @@
 import AppNavigator from './AppNavigator';
 import AppProviders from './AppProviders';
+import BackgroundSync from './BackgroundSync';
 import { useAppStartup } from './useAppStartup';
+import StoreSheet from '../features/purchases/components/StoreSheet';
 import type { Services } from '../services/services';
 
 type Props = {
@@ -8,7 +10,7 @@ type Props = {
 };
 
 export default function App({ services }: Props) {
-  const isReady = useAppStartup();
+  const isReady = useAppStartup(services);
 
   if (!isReady) {
     return null;
@@ -16,6 +18,8 @@ export default function App({ services }: Props) {
   return (
     <AppProviders services={services}>
       <AppNavigator />
+      <StoreSheet />
+      <BackgroundSync />
     </AppProviders>
   );
 }

@@ -16,8 +16,8 @@ import OverlayHost from '../components/overlay/OverlayHost';
 import { PackContext } from '../context/PackContext';
 import { ServicesContext } from '../context/ServicesContext';
 import { ThemeContext } from '../context/ThemeContext';
-import { bundledPack } from '../data/bundledPack';
 import { createGameTexts } from '../data/gameTexts';
+import { useActivePackStore } from '../features/data-update/activePackStore';
 import { usePreferences } from '../features/settings/hooks/usePreferences';
 import { createI18n } from '../locales/i18n';
 import type { Services } from '../services/services';
@@ -31,9 +31,10 @@ export default function AppProviders({ services, children }: Props) {
   const { language, theme } = usePreferences();
   const [queryClient] = useState(createQueryClient);
   const i18n = useMemo(() => createI18n(language), [language]);
+  const pack = useActivePackStore((state) => state.pack);
   const activePack = useMemo(
-    () => ({ pack: bundledPack, texts: createGameTexts(bundledPack, language) }),
-    [language],
+    () => ({ pack, texts: createGameTexts(pack, language) }),
+    [pack, language],
   );
 
   useNativeTheme(theme);
@@ -49,7 +50,7 @@ export default function AppProviders({ services, children }: Props) {
               <ThemeContext value={theme}>
                 <I18nextProvider i18n={i18n}>
                   <PackContext value={activePack}>
-                    <ErrorBoundary>
+                    <ErrorBoundary resetKey={pack}>
                       <OverlayHost>
                         {children}
                         <StorageProblemBanner />

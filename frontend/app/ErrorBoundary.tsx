@@ -3,6 +3,8 @@ import { Component, type ReactNode } from 'react';
 import CrashScreen from './CrashScreen';
 
 type Props = {
+  /** The children are rendered again after an error when this value changes. */
+  resetKey: unknown;
   children: ReactNode;
 };
 
@@ -15,6 +17,12 @@ export default class ErrorBoundary extends Component<Props, State> {
 
   static getDerivedStateFromError(): State {
     return { hasError: true };
+  }
+
+  override componentDidUpdate(previousProps: Props): void {
+    if (this.state.hasError && previousProps.resetKey !== this.props.resetKey) {
+      this.setState({ hasError: false });
+    }
   }
 
   override render(): ReactNode {

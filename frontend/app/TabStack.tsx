@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
-import ErrorBoundary from './ErrorBoundary';
+import ScreenLayout from './ScreenLayout';
 import type { TabDefinition } from './tabs';
 import { FONTS, TEXT_VARIANTS } from '../constants/theme';
 import AccountScreen from '../features/account/screens/AccountScreen';
@@ -54,7 +54,9 @@ export default function TabStack({ tab }: Props) {
   return (
     <Stack.Navigator
       screenOptions={({ route }) => ({ ...HEADER_OPTIONS, title: t(`screens.${route.name}`) })}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ route, children }) => (
+        <ScreenLayout routeName={route.name}>{children}</ScreenLayout>
+      )}
     >
       <Stack.Screen
         name={tab.rootScreenName}

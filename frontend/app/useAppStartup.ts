@@ -5,24 +5,32 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { restoreSession } from '../features/account/sessionStore';
+import { restoreInstalledPack } from '../features/data-update/activePackStore';
+import type { Services } from '../services/services';
 import { hydrateStores } from '../storage/persistedStore';
 
 SplashScreen.preventAutoHideAsync();
 
-/** Loads fonts and user data behind the splash screen, and returns whether both are done. */
-export function useAppStartup(): boolean {
+async function loadStoredData({ secureStorage, packStorage }: Services): Promise<void> {
+  await Promise.all([hydrateStores(), restoreSession(secureStorage)]);
+  await restoreInstalledPack(packStorage);
+}
+
+/** Loads fonts and stored data behind the splash screen, and returns whether both are done. */
+export function useAppStartup(services: Services): boolean {
   const [areFontsLoaded, fontError] = useFonts({
     Nunito_600SemiBold,
     Nunito_800ExtraBold,
     ...Ionicons.font,
   });
-  const [areStoresHydrated, setAreStoresHydrated] = useState(false);
+  const [isDataLoaded, setIsDataLoaded] = useState(false);
   // After a font error the system font takes over, which is better than a splash screen forever.
-  const isReady = areStoresHydrated && (areFontsLoaded || fontError !== null);
+  const isReady = isDataLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    hydrateStores().then(() => setAreStoresHydrated(true));
-  }, []);
+    loadStoredData(services).then(() => setIsDataLoaded(true));
+  }, [services]);
 
   useEffect(() => {
     if (isReady) {

@@ -3,7 +3,13 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
+import { createBackendClient } from '../api/backendClient';
 import App from '../app/App';
+import PromotionBanner from '../features/ads/components/PromotionBanner';
+import { devicePackStorage } from '../services/packStorage';
+import { createFakeBilling } from '../test/fakeBilling';
+import { browserPackStorage } from './browser/browserPackStorage';
+import { createDevPurchaseToken, getDevBackendUrl } from './devBackend';
 import { deviceFiles } from '../services/files';
 import { deviceNetwork } from '../services/network';
 import { deviceSecureStorage } from '../services/secureStorage';
@@ -14,8 +20,12 @@ import { browserSecureStorage } from './browser/browserSecureStorage';
 const isBrowser = Platform.OS === 'web';
 
 const services: Services = {
+  AdSlot: PromotionBanner,
+  backend: createBackendClient(getDevBackendUrl()),
+  billing: createFakeBilling({ createPurchaseToken: createDevPurchaseToken }),
   files: isBrowser ? browserFiles : deviceFiles,
   network: deviceNetwork,
+  packStorage: isBrowser ? browserPackStorage : devicePackStorage,
   secureStorage: isBrowser ? browserSecureStorage : deviceSecureStorage,
 };
 

@@ -1,3 +1,7 @@
+import { createFakeBackend } from './fakeBackend';
+import { createFakeBilling } from './fakeBilling';
+import { createFakePackStorage } from './fakePackStorage';
+import PlaceholderAdSlot from './PlaceholderAdSlot';
 import type { FileService } from '../services/files';
 import type { NetworkService, NetworkState } from '../services/network';
 import type { SecureStorage } from '../services/secureStorage';
@@ -36,8 +40,12 @@ export function createFakeFiles(pickedFile?: { text: string; name?: string; byte
 
 export function createFakeServices(overrides?: Partial<Services>): Services {
   return {
+    AdSlot: PlaceholderAdSlot,
+    backend: createFakeBackend(),
+    billing: createFakeBilling(),
     files: createFakeFiles(),
     network: createFakeNetwork(),
+    packStorage: createFakePackStorage(),
     secureStorage: createFakeSecureStorage(),
     ...overrides,
   };

@@ -4,7 +4,10 @@ import IconWell from '../../../components/IconWell';
 import ListRow from '../../../components/ListRow';
 import ScrollContent from '../../../components/ScrollContent';
 import type { ScreenProps } from '../../../types/navigation';
+import AccountRow from '../../account/components/AccountRow';
 import BackupCard from '../../backup/components/BackupCard';
+import GameDataCard from '../../data-update/components/GameDataCard';
+import StoreRow from '../../purchases/components/StoreRow';
 import LanguageRow from '../components/LanguageRow';
 import ThemeCard from '../components/ThemeCard';
 
@@ -13,8 +16,11 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
 
   return (
     <ScrollContent>
+      <AccountRow />
+      <StoreRow />
       <LanguageRow />
       <ThemeCard />
+      <GameDataCard />
       <BackupCard />
       <ListRow
         variant="card"

@@ -1,0 +1,14 @@
+import { useLiveUpdates } from './useLiveUpdates';
+import { useSessionExpiryToast } from '../features/account/hooks/useSessionExpiryToast';
+import { useLaunchUpdate } from '../features/data-update/hooks/useLaunchUpdate';
+import { useEntitlementSync } from '../features/purchases/hooks/useEntitlementSync';
+
+/** Runs the backend work that belongs to no screen. As a leaf, it re-renders nothing else. */
+export default function BackgroundSync() {
+  useEntitlementSync();
+  useLaunchUpdate();
+  useLiveUpdates();
+  useSessionExpiryToast();
+
+  return null;
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import UpdateButton from './UpdateButton';
+import UpdateStatus from './UpdateStatus';
+import Badge from '../../../components/Badge';
+import Card from '../../../components/Card';
+import IconWell from '../../../components/IconWell';
+import ListRow from '../../../components/ListRow';
+import { useActivePackStore } from '../activePackStore';
+
+export default function GameDataCard() {
+  const { t } = useTranslation();
+  const { pack, installedAt } = useActivePackStore();
+  const { version, gamePatch } = pack.getTable('manifest');
+  const origin = installedAt
+    ? t('dataUpdate.installedOn', { date: new Date(installedAt) })
+    : t('dataUpdate.bundled');
+
+  return (
+    <Card
+      title={t('dataUpdate.title')}
+      accessory={<Badge tone="Leaf" label={t('dataUpdate.gamePatch', { gamePatch })} />}
+    >
+      <ListRow
+        leading={<IconWell icon="library" tone="Leaf" />}
+        title={t('dataUpdate.version', { version })}
+        subtitle={origin}
+      />
+      <UpdateStatus />
+      <UpdateButton />
+    </Card>
+  );
+}
