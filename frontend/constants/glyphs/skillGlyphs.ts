@@ -8,9 +8,9 @@ export const SKILL_GLYPHS: Record<'active' | 'partner', GlyphName> = {
 
 export const PASSIVE_TIER_GLYPHS: Record<'harmful' | 'low' | 'high' | 'top', GlyphName> = {
   harmful: 'plain-arrow',
-  low: 'rank-1',
-  high: 'rank-2',
-  top: 'rank-3',
+  low: 'upgrade',
+  high: 'round-star',
+  top: 'cut-diamond',
 };
 
 /** By the type of a partner skill's first effect. */

@@ -28,10 +28,17 @@ const SCRIPTED_EFFECTS: Record<string, Effect[]> = {
   Unique_LilyQueen_LilyHealing: [{ type: 'HealAllies', value: 0, target: 'ToSelf' }],
 };
 
-/** Conditions that a passive's description states but its exported row lacks. */
-const MISSING_CONDITIONS: Record<string, string> = {
-  GYM_MoonQueen_otomo: 'Night',
-  SakurajimaBoss: 'Night',
+/** By passive row: what its description requires, where the export has only default values. */
+const MISSING_REQUIREMENTS: Record<string, Pick<Effect, 'activation' | 'condition'>> = {
+  DesertBoss_CrimeDisable: { activation: 'Deployed' },
+  GrassBoss: { activation: 'InParty' },
+  GYM_BlackGriffon_otomo_SurgeryCost: { activation: 'InParty' },
+  GYM_ElecPanda_Otomo_DropMoney: { activation: 'InParty' },
+  GYM_Horus_otomo: { activation: 'InParty' },
+  GYM_Horus_otomo_CrimeDisable: { activation: 'Deployed' },
+  GYM_MoonQueen_otomo: { condition: 'Night' },
+  SakurajimaBoss: { condition: 'Night' },
+  SakurajimaBoss_Melee: { activation: 'Deployed' },
 };
 
 export function getSkillSourceRow(gameExport: GameExport, monsterRow: ExportRow): ExportRow {
@@ -84,12 +91,10 @@ function isContinuationRow(row: ExportRow, passiveId: string): boolean {
 }
 
 function readPassiveEffects(passiveRow: ExportRow, allRows: readonly ExportRow[]): Effect[] {
-  const ownEffects = readCreatureEffects(passiveRow).map((effect) => ({
-    ...effect,
-    condition: effect.condition ?? MISSING_CONDITIONS[passiveRow.key],
-  }));
   const continuationRows = allRows.filter((row) => isContinuationRow(row, passiveRow.key));
-  return [...ownEffects, ...continuationRows.flatMap(readCreatureEffects)];
+  return [passiveRow, ...continuationRows].flatMap((row) =>
+    readCreatureEffects(row).map((effect) => ({ ...effect, ...MISSING_REQUIREMENTS[row.key] })),
+  );
 }
 
 function buildPassiveSkills({ gameExport, locales }: BuildContext): PassiveSkill[] {
