@@ -7,6 +7,7 @@ import type { Creature } from '../../data/schema/creature';
 import type { Encounter } from '../../data/schema/encounter';
 import type { ElementChart } from '../../data/schema/rules';
 import { getAllSpecies, getSpeciesId } from '../../data/species';
+import { isColorVariant } from '../catalog/creatureFamily';
 import type { CatchRecords } from '../progress/progress';
 
 const MAX_MISSING_COUNTER_COUNT = 5;
@@ -44,7 +45,7 @@ function compareCounters(first: Counter, second: Counter): number {
 }
 
 /** Sorts by element advantage, then by damage dealt, then by the sum of HP, attack and defense. */
-function rankCounters(
+export function rankCounters(
   pack: PackSource,
   encounter: Encounter,
   candidates: readonly Creature[],
@@ -90,10 +91,9 @@ export function listMissingCounters(
   catchRecords: CatchRecords,
 ): Counter[] {
   const bossSpeciesIds = listBosses(pack, encounter).map(getSpeciesId);
-  const candidates = getAllSpecies(pack).filter(
-    ({ id, minWildLevel }) =>
-      minWildLevel !== undefined && !catchRecords[id]?.done && !bossSpeciesIds.includes(id),
-  );
+  const candidates = getAllSpecies(pack)
+    .filter((species) => species.minWildLevel !== undefined && !isColorVariant(species))
+    .filter(({ id }) => !catchRecords[id]?.done && !bossSpeciesIds.includes(id));
   const counters = rankCounters(pack, encounter, candidates).filter(
     ({ advantage }) => advantage > 1,
   );

@@ -77,8 +77,8 @@ export default function BaseList({ world }: Props) {
 
   return (
     <VirtualList
+      // No keyExtractor: FlashList would move a keyed row on screen but not in the reading order.
       data={bases}
-      keyExtractor={(base) => base.id}
       renderItem={({ item: base, index }) =>
         isReordering ? renderReorderRow(base, index) : renderBaseRow(base)
       }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
+import FormSheet from '../../../components/FormSheet';
 import FormTextField from '../../../components/FormTextField';
-import Sheet from '../../../components/Sheet';
-import { confirmDiscard } from '../../../hooks/useDiscardGuard';
 import { MAX_NAME_LENGTH } from '../basesState';
 
 type Props = {
@@ -32,16 +31,11 @@ export default function NameSheet({ title, initialName = '', onSubmit, onClose }
     onClose();
   });
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard(t))) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      onClose={handleClose}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={<Button label={t('common.save')} onPress={submitForm} />}
     >
       <FormTextField
@@ -56,6 +50,6 @@ export default function NameSheet({ title, initialName = '', onSubmit, onClose }
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -49,7 +49,8 @@ export default function WorkerSuggestionsCard({ base, uncoveredWorkTypes }: Prop
               subtitle={<WorkLevels creature={species} />}
               controls={
                 <IconButton
-                  icon="add-circle"
+                  variant="secondary"
+                  icon="add"
                   label={t('bases.suggestions.add', { name: texts.getName(species) })}
                   onPress={() => addWorker(species)}
                 />

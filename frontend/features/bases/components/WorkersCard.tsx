@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import CaughtCreaturePickerSheet from './CaughtCreaturePickerSheet';
 import WorkLevels from './WorkLevels';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -10,6 +9,8 @@ import { showToast } from '../../../components/overlay/overlayStore';
 import Stepper from '../../../components/Stepper';
 import { useActivePack } from '../../../context/PackContext';
 import type { Creature } from '../../../data/schema/creature';
+import { getAllSpecies } from '../../../data/species';
+import CaughtCreaturePickerSheet from '../../catalog/components/CaughtCreaturePickerSheet';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import type { Base } from '../basesState';
 import { unassignCreature } from '../basesStore';
@@ -81,6 +82,7 @@ export default function WorkersCard({ base, workerGroups }: Props) {
       {isPickerOpen && (
         <CaughtCreaturePickerSheet
           title={t('catches.add')}
+          creatures={getAllSpecies(pack)}
           renderSubtitle={renderAvailability}
           onSelect={addWorker}
           onClose={() => setIsPickerOpen(false)}

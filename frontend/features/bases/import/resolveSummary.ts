@@ -9,8 +9,8 @@ import { MAX_NAME_LENGTH, type WorldSource } from '../basesState';
 import type { SaveSummary, SummaryIndividual, SummaryWorld } from '../saveSummary';
 import type { WorkerGroup } from '../workCoverage';
 
-// With the `u` flag, this range matches only a surrogate that is not part of a pair.
-const UNPAIRED_SURROGATES = /[\ud800-\udfff]/gu;
+// Truncation, by the game or by sanitizeName, can split a surrogate pair.
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 export type ResolvedBase = { name: string; workerGroups: WorkerGroup[] };
 type ResolvedIndividual = Omit<Individual, 'id' | 'worldId'>;
@@ -31,7 +31,7 @@ export type ResolvedSummary = { worlds: ResolvedWorld[]; unknownIdCount: number 
 
 function sanitizeName(name: string, defaultName: string): string {
   const truncatedName = name.replace(/\s+/g, ' ').trim().slice(0, MAX_NAME_LENGTH);
-  return truncatedName.replace(UNPAIRED_SURROGATES, '').trim() || defaultName;
+  return truncatedName.replace(TRAILING_HIGH_SURROGATE, '').trim() || defaultName;
 }
 
 function groupWorkers(workers: readonly Creature[]): WorkerGroup[] {

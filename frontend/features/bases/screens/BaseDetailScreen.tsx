@@ -28,7 +28,7 @@ export default function BaseDetailScreen({ route }: ScreenProps<'BaseDetail'>) {
       <BaseHero world={world} base={base} analysis={analysis} />
       <WorkersCard base={base} workerGroups={workerGroups} />
       <BaseWarnings analysis={analysis} />
-      <CoverageCard analysis={analysis} />
+      {analysis.workerCount > 0 && <CoverageCard analysis={analysis} />}
       {analysis.uncoveredWorkTypes.length > 0 && (
         <WorkerSuggestionsCard base={base} uncoveredWorkTypes={analysis.uncoveredWorkTypes} />
       )}

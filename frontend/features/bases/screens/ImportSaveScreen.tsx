@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
@@ -42,17 +43,19 @@ export default function ImportSaveScreen() {
   return (
     <ScrollContent>
       {file?.status === 'rejected' ? (
-        <EmptyState
-          icon="alert-circle"
-          tone="danger"
-          title={t('saveImport.errors.title')}
-          message={t(`saveImport.errors.${file.rejection.reason}`, {
-            field: file.rejection.fieldPath,
-            limit: MAX_IMPORT_FILE_MEGABYTES,
-          })}
-        >
-          {pickButton}
-        </EmptyState>
+        <View role="alert" aria-live="assertive">
+          <EmptyState
+            icon="alert-circle"
+            tone="danger"
+            title={t('saveImport.errors.title')}
+            message={t(`saveImport.errors.${file.rejection.reason}`, {
+              field: file.rejection.fieldPath,
+              limit: MAX_IMPORT_FILE_MEGABYTES,
+            })}
+          >
+            {pickButton}
+          </EmptyState>
+        </View>
       ) : (
         <EmptyState
           icon="download"

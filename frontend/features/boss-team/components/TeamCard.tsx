@@ -87,7 +87,7 @@ export default function TeamCard({ encounter, boss }: Props) {
         />
       ))}
       {openSheet === 'picker' && (
-        <TeamPickerSheet encounterId={encounter.id} boss={boss} onClose={closeSheet} />
+        <TeamPickerSheet encounter={encounter} boss={boss} onClose={closeSheet} />
       )}
       {openSheet === 'suggestion' && (
         <TeamSuggestionSheet

@@ -1,25 +1,34 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import RatingLabel from './RatingLabel';
 import AppText from '../../../components/AppText';
 import { useActivePack } from '../../../context/PackContext';
 import type { Creature } from '../../../data/schema/creature';
-import CaughtCreaturePickerSheet from '../../bases/components/CaughtCreaturePickerSheet';
+import type { Encounter } from '../../../data/schema/encounter';
+import { getAllSpecies } from '../../../data/species';
+import CaughtCreaturePickerSheet from '../../catalog/components/CaughtCreaturePickerSheet';
 import { useProgressStore } from '../../progress/progressStore';
+import { rankCounters } from '../counters';
 import { useTeam } from '../hooks/useTeam';
 import { getMatchup } from '../matchup';
 
 type Props = {
-  encounterId: string;
+  encounter: Encounter;
   boss: Creature;
   onClose: () => void;
 };
 
-export default function TeamPickerSheet({ encounterId, boss, onClose }: Props) {
+export default function TeamPickerSheet({ encounter, boss, onClose }: Props) {
   const { t } = useTranslation();
-  const { elementChart } = useActivePack().pack.getTable('rules');
+  const { pack } = useActivePack();
+  const { elementChart } = pack.getTable('rules');
   const catchRecords = useProgressStore((progress) => progress.creature);
-  const { members, addMember } = useTeam(encounterId);
+  const { members, addMember } = useTeam(encounter.id);
+  const rankedSpecies = useMemo(
+    () => rankCounters(pack, encounter, getAllSpecies(pack)).map(({ species }) => species),
+    [pack, encounter],
+  );
 
   function renderSubtitle(species: Creature) {
     const catchCount = catchRecords[species.id]?.count ?? 0;
@@ -43,6 +52,7 @@ export default function TeamPickerSheet({ encounterId, boss, onClose }: Props) {
   return (
     <CaughtCreaturePickerSheet
       title={t('catches.add')}
+      creatures={rankedSpecies}
       renderSubtitle={renderSubtitle}
       onSelect={handleSelect}
       onClose={onClose}

@@ -1,26 +1,28 @@
 import { type ComponentProps, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import CreaturePickerSheet from './CreaturePickerSheet';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Sheet from '../../../components/Sheet';
-import { useActivePack } from '../../../context/PackContext';
-import { getAllSpecies } from '../../../data/species';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import CreaturePickerSheet from '../../catalog/components/CreaturePickerSheet';
 import { useProgressStore } from '../../progress/progressStore';
 
-type Props = Omit<ComponentProps<typeof CreaturePickerSheet>, 'creatures'>;
+type Props = ComponentProps<typeof CreaturePickerSheet>;
 
-/** Picks one of the caught species, or explains how to mark the first one. */
-export default function CaughtCreaturePickerSheet({ title, onClose, ...pickerProps }: Props) {
+/** Offers the caught species among `creatures`, or explains how to mark the first one. */
+export default function CaughtCreaturePickerSheet({
+  title,
+  creatures,
+  onClose,
+  ...pickerProps
+}: Props) {
   const { t } = useTranslation();
-  const { pack } = useActivePack();
   const navigation = useAppNavigation();
   const catchRecords = useProgressStore((progress) => progress.creature);
   const caughtSpecies = useMemo(
-    () => getAllSpecies(pack).filter(({ id }) => catchRecords[id]?.done),
-    [pack, catchRecords],
+    () => creatures.filter(({ id }) => catchRecords[id]?.done),
+    [creatures, catchRecords],
   );
 
   function openIndex() {

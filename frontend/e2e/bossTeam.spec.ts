@@ -1,0 +1,35 @@
+import { expect, test } from './support/fixtures';
+
+test('a suggested team is saved for its encounter and survives a restart', async ({ page }) => {
+  await page.goto('/creatures/Anubis');
+  await page.getByRole('button', { name: 'Increase: Catch count' }).click();
+  await page.goto('/bosses');
+  await page.getByRole('searchbox', { name: 'Search bosses' }).fill('zoe');
+  await page.getByRole('button', { name: /^Zoe & Grizzbolt/ }).click();
+
+  await page.getByRole('button', { name: 'Suggest team' }).click();
+  await page.getByRole('button', { name: 'Use this team' }).click();
+  await page.reload();
+
+  await expect(page.getByText('Strong team')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove: Anubis' })).toBeVisible();
+});
+
+test('a missing counter links to its parent pairs', async ({ page }) => {
+  await page.goto('/bosses/tower:GrassBoss');
+
+  await page
+    .getByRole('button', { name: /^Breed: / })
+    .first()
+    .click();
+
+  await expect(page.getByRole('tab', { name: 'Find parents', selected: true })).toBeVisible();
+});
+
+test('an encounter links to its boss on the map', async ({ page }) => {
+  await page.goto('/bosses/tower:GrassBoss');
+
+  await page.getByRole('button', { name: 'Show on map', exact: true }).click();
+
+  await expect(page).toHaveURL(/\/map\?encounterId=tower%3AGrassBoss/);
+});
