@@ -1,7 +1,7 @@
 import type { GlyphName } from '../../assets/glyphs.generated';
 
 export const HUB_GLYPHS = {
-  Items: 'knapsack',
+  Items: 'light-backpack',
   Technologies: 'gear-hammer',
   Skills: 'bolt-spell-cast',
   Bases: 'wood-cabin',

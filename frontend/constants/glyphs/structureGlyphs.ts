@@ -38,7 +38,7 @@ export const STRUCTURE_SUBTYPE_GLYPHS: Record<string, GlyphName> = {
   PalTraining: 'cryo-chamber',
   Product_Repair: 'factory-arm',
   Refine: 'furnace',
-  SphereDisplay: 'glass-ball',
+  SphereDisplay: 'morph-ball',
   Stone: 'brick-wall',
   StorageFurniture: 'wooden-crate',
   WallDecoration: 'wood-frame',

@@ -19,6 +19,8 @@ export const itemSchema = z.object({
   effects: z.array(effectSchema).optional(),
   /** The active skill that a skill fruit teaches. */
   taughtSkillId: z.string().optional(),
+  /** The passive skill that an implant adds. */
+  implantSkillId: z.string().optional(),
 });
 
 export const ingredientSchema = z.object({ itemId: z.string(), qty: z.int().positive() });

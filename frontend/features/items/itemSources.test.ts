@@ -1,7 +1,7 @@
+import { findDropSources, findNearestFastTravel, findOffers, findRecipes } from './itemSources';
 import { bundledPack } from '../../data/bundledPack';
 import type { Marker } from '../../data/schema/map';
 import { createCreature, createPack } from '../../test/packFixtures';
-import { findDropSources, findNearestFastTravel, findOffers, findRecipes } from './itemSources';
 
 function createMarker(fields: Partial<Marker> & { id: string }): Marker {
   return { type: 'merchant', mapId: 'MainMap', x: 0, y: 0, refId: fields.id, ...fields };

@@ -6,6 +6,8 @@ import { getRecord } from '../../data/records';
 import type { Creature, Drop } from '../../data/schema/creature';
 import type { Item, Recipe } from '../../data/schema/item';
 import type { Marker } from '../../data/schema/map';
+import type { Skill } from '../../data/schema/skill';
+import { getAllSpecies } from '../../data/species';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 
 export type DropSource = { record: Creature; drop: Drop };
@@ -35,6 +37,16 @@ export function findDropSources(pack: PackSource, itemId: string): DropSource[] 
     sources,
     [({ drop }) => drop.rate, ({ record }) => record.isBoss],
     ['desc', 'asc'],
+  );
+}
+
+function producesAtRanch({ effects }: Skill, itemId: string): boolean {
+  return effects.some(({ type, itemIds }) => type === 'RanchProduce' && itemIds?.includes(itemId));
+}
+
+export function findRanchProducers(pack: PackSource, itemId: string): Creature[] {
+  return getAllSpecies(pack).filter(({ partnerSkillId }) =>
+    producesAtRanch(getRecord(pack, 'skills', partnerSkillId), itemId),
   );
 }
 

@@ -36,26 +36,31 @@ export type MaterialTotals = {
   rawMaterials: Ingredient[];
 };
 
-/** Returns the first recipe of every item that players craft instead of gathering, by item id. */
-const getDefaultRecipes = memoizeByIdentity((pack: PackSource): Map<string, Recipe> => {
-  const recipes = uniqBy(pack.getTable('recipes'), (recipe) => recipe.outputItemId).filter(
-    (recipe) => !GATHERED_SUBTYPES.has(getRecord(pack, 'items', recipe.outputItemId).subtype),
-  );
+const getFirstRecipeByItemId = memoizeByIdentity((pack: PackSource) => {
+  const recipes = uniqBy(pack.getTable('recipes'), (recipe) => recipe.outputItemId);
   return new Map(recipes.map((recipe) => [recipe.outputItemId, recipe]));
 });
+
+/** Returns the recipe that the totals expand an ingredient through, or undefined if it is raw. */
+function findDefaultRecipe(pack: PackSource, itemId: string): Recipe | undefined {
+  const recipe = getFirstRecipeByItemId(pack).get(itemId);
+  if (!recipe || GATHERED_SUBTYPES.has(getRecord(pack, 'items', itemId).subtype)) {
+    return undefined;
+  }
+  return recipe;
+}
 
 /**
  * Returns the recipes of the intermediates in topological order, consumers first. A recipe that
  * would close a cycle is left out, so that its output counts as a raw material.
  */
 function sortIntermediateRecipes(pack: PackSource, target: Craftable): Recipe[] {
-  const defaultRecipes = getDefaultRecipes(pack);
   const visitedItemIds = new Set([target.outputItemId]);
   const ancestorItemIds = new Set([target.outputItemId]);
   const postOrderRecipes: Recipe[] = [];
 
   function visitIngredient({ itemId }: Ingredient): void {
-    const recipe = defaultRecipes.get(itemId);
+    const recipe = findDefaultRecipe(pack, itemId);
     if (!recipe || visitedItemIds.has(itemId)) {
       return;
     }

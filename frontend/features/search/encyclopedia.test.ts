@@ -1,5 +1,6 @@
 // Walks every item, structure and technology through the lookups and labels of its detail screen.
 // A lookup throws on a broken link.
+import { SEARCH_KINDS, type SearchKind, searchPack } from './globalSearch';
 import { ITEM_STAT_NAMES } from '../../constants/game';
 import { bundledPack as pack } from '../../data/bundledPack';
 import { createGameTexts, type NamedRecord } from '../../data/gameTexts';
@@ -17,7 +18,6 @@ import {
   findProductsByWorkbench,
 } from '../items/products';
 import { getRewardSummary, getTechnologySummary } from '../technology/technologyLabels';
-import { SEARCH_KINDS, type SearchKind, searchPack } from './globalSearch';
 
 /** A text key, an id, an enum member, a template argument, a missing value or an empty label. */
 const RAW_TEXT = /^[a-z]+\.\w|_|::|[{}]|undefined|NaN|^$/;
@@ -60,6 +60,7 @@ function listItemLabels(item: Item) {
     texts.getName(item),
     getItemSummary(t, item),
     findName('skills', item.taughtSkillId),
+    findName('skills', item.implantSkillId),
     ...statNames.map((statName) => t(`items.stats.${statName}`)),
     ...findRecipes(pack, item.id).flatMap(listRecipeLabels),
     ...dropSources.flatMap((source) => [getRowName(source), getDropSummary(t, source.drop)]),

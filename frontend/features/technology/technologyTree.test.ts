@@ -1,6 +1,3 @@
-import { createGameTexts } from '../../data/gameTexts';
-import type { Technology } from '../../data/schema/technology';
-import { createPack } from '../../test/packFixtures';
 import { findRemainingTechnologies, sumCosts } from './technologyPoints';
 import {
   buildTreeRows,
@@ -8,6 +5,9 @@ import {
   findLevelRowIndices,
   type TreeSearch,
 } from './technologyTree';
+import { createGameTexts } from '../../data/gameTexts';
+import type { Technology } from '../../data/schema/technology';
+import { createPack } from '../../test/packFixtures';
 
 function createTechnology(id: string, fields: Partial<Technology>): Technology {
   const rewards = { rewardIds: [], rewardStructureIds: [] };

@@ -51,6 +51,8 @@ const PASSIVE_COLUMNS = [
   'PassiveSkillName4',
 ];
 
+const IMPLANT_ITEM_ID = /^PalPassiveSkillChange_(?:Consumable_)?(.+)$/;
+
 function readCategory(row: ExportRow): ItemCategory {
   const itemType = row.getString('TypeA');
   const category = CATEGORY_BY_TYPE[itemType];
@@ -66,6 +68,18 @@ function readStats(row: ExportRow): Item['stats'] {
     row.getNumber(STAT_COLUMNS[statName]),
   ]);
   return Object.fromEntries(entries.filter(([, value]) => value !== 0));
+}
+
+/** No column names the passive of an implant, but the item id ends with all or part of its id. */
+function findImplantSkillId(itemId: string, skills: readonly Skill[]): string | undefined {
+  const idSuffix = IMPLANT_ITEM_ID.exec(itemId)?.[1];
+  if (idSuffix === undefined) {
+    return undefined;
+  }
+  const passiveIds = skills.filter(({ kind }) => kind === 'passive').map(({ id }) => id);
+  return passiveIds.includes(idSuffix)
+    ? idSuffix
+    : passiveIds.find((id) => id.endsWith(`_${idSuffix}`));
 }
 
 /** Builds the obtainable items, in the order of the game's inventory. */
@@ -93,6 +107,7 @@ export function buildItems(
       stats: readStats(row),
       effects: effects.length > 0 ? effects : undefined,
       taughtSkillId: resolveSkillId(row),
+      implantSkillId: findImplantSkillId(row.key, skills),
     };
   });
 }

@@ -9,22 +9,23 @@ import { getResourceItemIds } from '../../../data/resources';
 import type { Item } from '../../../data/schema/item';
 import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import CreatureRow from '../../catalog/components/CreatureRow';
-import { getDropSummary } from '../../catalog/creatureLabels';
-import { findDropSources, findOffers, findRecipes } from '../itemSources';
+import { getDropSummary, getNumberLabel } from '../../catalog/creatureLabels';
+import { findDropSources, findOffers, findRanchProducers, findRecipes } from '../itemSources';
 
 type Props = {
   item: Item;
 };
 
-/** Every known way to obtain an item: recipes, drops and merchants. */
+/** Every known way to obtain an item: recipes, ranches, drops and merchants. */
 export default function ItemSourceCards({ item }: Props) {
   const { t } = useTranslation();
   const { pack } = useActivePack();
   const { formatPercent } = useNumberFormat();
   const recipes = findRecipes(pack, item.id);
+  const ranchProducers = findRanchProducers(pack, item.id);
   const dropSources = findDropSources(pack, item.id);
   const offers = findOffers(pack, item.id);
-  const sourceCount = recipes.length + dropSources.length + offers.length;
+  const sourceCount = recipes.length + ranchProducers.length + dropSources.length + offers.length;
 
   if (sourceCount === 0 && !getResourceItemIds(pack).has(item.id)) {
     return <Notice icon="compass" message={t('items.noSource')} />;
@@ -32,6 +33,13 @@ export default function ItemSourceCards({ item }: Props) {
   return (
     <>
       <RecipeCards recipes={recipes} />
+      <PreviewCard
+        title={t('items.ranchProducers')}
+        rows={ranchProducers.map((record) => ({ record }))}
+        renderRow={({ record }) => (
+          <CreatureRow creature={record} subtitle={getNumberLabel(t, record)} />
+        )}
+      />
       <PreviewCard
         title={t('items.droppedBy')}
         rows={dropSources}

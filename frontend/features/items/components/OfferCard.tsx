@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import IngredientRow from './IngredientRow';
 import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
 import IconWell from '../../../components/IconWell';
 import ListRow from '../../../components/ListRow';
-import TextLink from '../../../components/TextLink';
 import { useActivePack } from '../../../context/PackContext';
 import type { Marker } from '../../../data/schema/map';
 import { openMap, useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -14,12 +13,12 @@ type Props = {
   offer: Offer;
 };
 
+/** The price, then the merchants. A merchant opens on the map. */
 export default function OfferCard({ offer }: Props) {
   const { t } = useTranslation();
   const { pack, texts } = useActivePack();
   const navigation = useAppNavigation();
   const { currency, price, qty, merchants } = offer;
-  const terms = { currency: texts.getName(currency), price, quantity: qty };
 
   function getMerchantName({ nameKey }: Marker): string {
     return nameKey ? texts.getName({ nameKey }) : t('items.offer.merchant');
@@ -31,22 +30,17 @@ export default function OfferCard({ offer }: Props) {
   }
 
   return (
-    <Card
-      title={t('items.offer.title')}
-      accessory={
-        <TextLink
-          label={qty === 1 ? t('items.offer.price', terms) : t('items.offer.bundlePrice', terms)}
-          onPress={() => navigation.push('ItemDetail', { itemId: currency.id })}
-        />
-      }
-    >
+    <Card title={t('items.offer.title')}>
+      <IngredientRow
+        ingredient={{ itemId: currency.id, qty: price }}
+        subtitle={t('items.offer.price', { quantity: qty })}
+      />
       {merchants.map((merchant) => (
         <ListRow
           key={merchant.id}
           title={getMerchantName(merchant)}
           subtitle={findLocationLabel(merchant)}
-          leading={<IconWell icon="storefront" tone="Ice" size={44} />}
-          value={<Icon name="map-outline" />}
+          leading={<IconWell icon="location" tone="Ice" size={44} />}
           onPress={() => openMap(navigation, { markerId: merchant.id })}
         />
       ))}

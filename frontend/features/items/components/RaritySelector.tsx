@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import Chip from '../../../components/Chip';
-import WrapRow from '../../../components/WrapRow';
+import ItemIcon from './ItemIcon';
+import AppText from '../../../components/AppText';
+import Touchable from '../../../components/Touchable';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
+import { useTheme } from '../../../context/ThemeContext';
 import type { Item } from '../../../data/schema/item';
 import { getRarityLabel } from '../itemLabels';
 import { findRarityVariants } from '../itemRarity';
@@ -15,23 +19,44 @@ type Props = {
 /** Switches between the rarities of one piece of equipment. It renders nothing for other items. */
 export default function RaritySelector({ item, onSelect }: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { pack, texts } = useActivePack();
   const variants = findRarityVariants(pack.getTable('items'), texts, item);
+  const selectedColors = { backgroundColor: colors.surface, borderColor: colors.primaryBorder };
 
   if (variants.length < 2) {
     return null;
   }
   return (
-    <WrapRow>
+    <View role="radiogroup" aria-label={t('creatures.filters.rarity')} style={styles.options}>
       {variants.map((variant) => (
-        <Chip
+        <Touchable
           key={variant.id}
           role="radio"
-          label={getRarityLabel(t, variant)}
-          isSelected={variant === item}
+          aria-checked={variant === item}
           onPress={() => onSelect(variant)}
-        />
+          style={[styles.option, variant === item && selectedColors]}
+        >
+          <ItemIcon item={variant} size={36} />
+          <AppText variant="caption" color={variant === item ? 'text' : 'textMuted'}>
+            {getRarityLabel(t, variant)}
+          </AppText>
+        </Touchable>
       ))}
-    </WrapRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap' },
+  option: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.xs,
+    borderWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import MaterialCalculator from './MaterialCalculator';
 import PreviewCard from './PreviewCard';
@@ -7,6 +8,7 @@ import StructureRow from './StructureRow';
 import UnlockCard from './UnlockCard';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
+import { BORDER_WIDTH } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import type { Recipe } from '../../../data/schema/item';
@@ -42,17 +44,19 @@ export default function RecipeCards({ recipes }: Props) {
         target={recipe}
       >
         {hasAlternatives && (
-          <ChipBar>
-            {recipes.map((option) => (
-              <Chip
-                key={option.id}
-                role="radio"
-                label={getRecipeLabel(option)}
-                isSelected={option === recipe}
-                onPress={() => setSelectedRecipeId(option.id)}
-              />
-            ))}
-          </ChipBar>
+          <View style={styles.alternatives}>
+            <ChipBar>
+              {recipes.map((option) => (
+                <Chip
+                  key={option.id}
+                  role="radio"
+                  label={getRecipeLabel(option)}
+                  isSelected={option === recipe}
+                  onPress={() => setSelectedRecipeId(option.id)}
+                />
+              ))}
+            </ChipBar>
+          </View>
         )}
       </MaterialCalculator>
       <UnlockCard techId={recipe.techId} schematicItemId={recipe.schematicItemId} />
@@ -64,3 +68,8 @@ export default function RecipeCards({ recipes }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the scrolling chips inside the border of the card.
+  alternatives: { marginHorizontal: BORDER_WIDTH },
+});
