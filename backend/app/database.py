@@ -40,6 +40,15 @@ class Base(DeclarativeBase):
     )
 
 
+def is_statement_error(error: Exception) -> bool:
+    """Return whether a working connection rejected a statement, which is a bug and no outage."""
+    return (
+        isinstance(error, exc.DBAPIError)
+        and error.statement is not None
+        and not error.connection_invalidated
+    )
+
+
 def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",

@@ -12,14 +12,18 @@ from app.errors import ApiError, ErrorCode
 SMTP_TIMEOUT_SECONDS = 6
 
 
+def get_domain(email: str) -> str:
+    _, _, domain = email.rpartition("@")
+    return domain
+
+
 def build_sign_in_message(sender: str, recipient: str, code: str) -> EmailMessage:
-    _, _, sender_domain = sender.rpartition("@")
     message = EmailMessage()
     message["From"] = formataddr(("Hatchlore", sender))
     message["To"] = recipient
     message["Subject"] = "Your Hatchlore sign-in code"
     message["Date"] = formatdate(usegmt=True)
-    message["Message-ID"] = make_msgid(domain=sender_domain)
+    message["Message-ID"] = make_msgid(domain=get_domain(sender))
     message.set_content(
         f"Your Hatchlore sign-in code is {code}\n\n"
         f"Enter it in the app within {CODE_LIFETIME_MINUTES} minutes. It works once.\n"
@@ -38,6 +42,8 @@ async def send_sign_in_code(settings: Settings, email: str, code: str) -> None:
                 port=settings.smtp_port,
                 username=settings.smtp_username,
                 password=password,
+                # The default, socket.getfqdn(), can block for seconds on a reverse DNS lookup.
+                local_hostname=get_domain(settings.smtp_sender),
                 use_tls=settings.smtp_security == "tls",
                 start_tls=settings.smtp_security == "starttls",
             )

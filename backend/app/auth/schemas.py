@@ -1,9 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, StringConstraints
 
 from app.schemas import CamelModel
+
+
+def strip_whitespace(value: object) -> object:
+    return value.strip() if isinstance(value, str) else value
 
 
 def normalize_email(email: str) -> str:
@@ -13,8 +17,9 @@ def normalize_email(email: str) -> str:
     return email.lower()
 
 
-# EmailStr removes surrounding whitespace.
-NormalizedEmail = Annotated[EmailStr, AfterValidator(normalize_email)]
+NormalizedEmail = Annotated[
+    EmailStr, BeforeValidator(strip_whitespace), AfterValidator(normalize_email)
+]
 
 
 class SignInCodeRequest(CamelModel):

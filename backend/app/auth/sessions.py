@@ -12,7 +12,6 @@ from app.events.notifications import notify_user
 from app.hashing import compute_keyed_hash
 
 SESSION_LIFETIME = timedelta(days=90)
-TOKEN_ALGORITHM = "HS256"
 
 
 class InvalidSessionError(ApiError):
@@ -24,23 +23,19 @@ class InvalidSessionError(ApiError):
         )
 
 
-def derive_signing_key(secret_key: SecretStr) -> bytes:
-    return compute_keyed_hash(secret_key, "session-token")
+def derive_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(compute_keyed_hash(secret_key, "session-token"), "HS256")
 
 
 def encode_session_token(secret_key: SecretStr, session: UserSession) -> str:
     claims = {"sub": str(session.user_id), "sid": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, derive_signing_key(secret_key), algorithm=TOKEN_ALGORITHM)
+    return jwt.encode(claims, derive_signing_key(secret_key))
 
 
 def decode_session_id(secret_key: SecretStr, token: str) -> UUID:
+    signing_key = derive_signing_key(secret_key)
     try:
-        claims = jwt.decode(
-            token,
-            derive_signing_key(secret_key),
-            algorithms=[TOKEN_ALGORITHM],
-            options={"require": ["sid", "exp"]},
-        )
+        claims = jwt.decode(token, signing_key, options={"require": ["sid", "exp"]})
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError from error
     return UUID(claims["sid"])

@@ -72,7 +72,7 @@ def verify_signed_data(
         unverified_claims = jwt.decode(signed_data, options={"verify_signature": False})
         signed_date = SignedPayload.model_validate(unverified_claims).signed_date
         public_key = verify_certificate_chain(header, root, signed_date)
-        claims = jwt.decode(signed_data, public_key, algorithms=["ES256"])
+        claims = jwt.decode(signed_data, jwt.Key.load(public_key, "ES256"))
         return payload_class.model_validate(claims)
     except VERIFICATION_ERRORS as error:
         # The text of these errors can quote the receipt.

@@ -32,7 +32,7 @@ class ServiceAccount:
             "iat": issued_at,
             "exp": issued_at + ASSERTION_LIFETIME_SECONDS,
         }
-        return jwt.encode(claims, self.private_key, algorithm="RS256")
+        return jwt.encode(claims, jwt.Key.load(self.private_key, "RS256"))
 
 
 def load_service_account(path: Path) -> ServiceAccount:
