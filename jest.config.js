@@ -25,7 +25,7 @@ module.exports = {
       roots: ['<rootDir>/frontend', '<rootDir>/tools'],
       testMatch: ['**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/frontend/test/setupStorage.ts'],
-      transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transform: { '\\.m?[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`],
     },
     createNativeProject('ios'),

@@ -34,7 +34,7 @@ export type StackParamList = {
   Encounters: undefined;
   BossTeam: { encounterId: string };
   Servers: undefined;
-  ServerForm: { serverId?: string } | undefined;
+  ServerForm: { serverId?: string; focusedField?: 'password' } | undefined;
   ServerConsole: { serverId: string };
   Settings: undefined;
   Account: undefined;

@@ -1,7 +1,12 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-/** The browser logs every failed request itself, including those that a test provokes. */
-const EXPECTED_MESSAGES = [/^Failed to load resource/];
+/** Messages that only a browser logs. */
+const EXPECTED_MESSAGES = [
+  // Chromium logs every failed request, including those that a test provokes.
+  /^Failed to load resource/,
+  // FlashList's sticky headers use the native animation driver.
+  /^Animated: `useNativeDriver` is not supported/,
+];
 
 /** Every test also fails on an uncaught error, a console error or a React warning. */
 export const test = baseTest.extend<{ consoleProblems: string[] }>({
