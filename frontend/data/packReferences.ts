@@ -86,10 +86,10 @@ function* listCraftingReferences(tables: PackTables): Generator<ReferenceEntry> 
       },
     ];
   }
-  for (const { id, nameKey, ingredients } of tables.structures) {
+  for (const { id, nameKey, ingredients, schematicItemId } of tables.structures) {
     yield [
       `structure "${id}"`,
-      { texts: [nameKey], items: ingredients.map(({ itemId }) => itemId) },
+      { texts: [nameKey], items: [schematicItemId, ...ingredients.map(({ itemId }) => itemId)] },
     ];
   }
   for (const technology of tables.technologies) {
