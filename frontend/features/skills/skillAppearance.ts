@@ -34,8 +34,11 @@ function getPassiveTier(rank: number): PassiveTier {
 export function getSkillAppearance(skill: Skill): SkillAppearance {
   const tone = skill.element ?? 'muted';
   switch (skill.kind) {
-    case 'active':
-      return { glyph: skill.element ? ELEMENT_GLYPHS[skill.element] : SKILL_GLYPHS.active, tone };
+    case 'active': {
+      // The Normal glyph is a plain circle, which looks like a missing picture at portrait size.
+      const { element = 'Normal' } = skill;
+      return { glyph: element === 'Normal' ? SKILL_GLYPHS.active : ELEMENT_GLYPHS[element], tone };
+    }
     case 'passive': {
       const tier = getPassiveTier(skill.rank);
       return { glyph: PASSIVE_TIER_GLYPHS[tier], tone: PASSIVE_TIER_TONES[tier] };
