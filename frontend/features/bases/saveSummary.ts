@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 import { GENDERS } from '../../constants/game';
 import { parseJson } from '../../utils/parseJson';
-import { individualSchema } from '../roster/individual';
+import { individualSchema, MAX_IV } from '../roster/individual';
 
 // The compression tag at bytes 8-11 of a .sav file. Decoding as UTF-8 can merge the bytes before it.
 const RAW_SAVE_HEADER = /^[^]{0,8}(PlM1|PlZ1|PlZ2|CNK0)/;
+
+const ivSchema = z.int().min(0).max(MAX_IV).optional();
 
 const summaryIndividualSchema = z.object({
   creatureId: z.string(),
@@ -13,7 +15,7 @@ const summaryIndividualSchema = z.object({
   gender: z.enum(GENDERS).optional(),
   /** The import keeps the first `MAX_PASSIVE_COUNT` ids that the pack has. */
   passiveIds: z.array(z.string()).optional(),
-  ivs: individualSchema.shape.ivs,
+  ivs: z.object({ hp: ivSchema, atk: ivSchema, def: ivSchema }).optional(),
   level: individualSchema.shape.level,
 });
 

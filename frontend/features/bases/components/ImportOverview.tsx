@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import type { IconName } from '../../../components/Icon';
 import IconWell from '../../../components/IconWell';
@@ -59,7 +60,10 @@ export default function ImportOverview({ fileName, plan }: Props) {
           message={t('saveImport.replacesBases', { worlds: replacedWorldNames.join(', ') })}
         />
       )}
-      <Card title={fileName}>
+      <Card>
+        <AppText variant="heading" role="heading" numberOfLines={1} ellipsizeMode="middle">
+          {fileName}
+        </AppText>
         <TileGrid>
           <StatTile label={t('backup.records.worlds')} value={formatNumber(plan.worlds.length)} />
           <StatTile label={t('screens.Bases')} value={formatNumber(bases.length)} />

@@ -4,7 +4,7 @@ import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import CreaturePortrait from '../../catalog/components/CreaturePortrait';
 import type { WorkerGroup } from '../workCoverage';
 
-const MAX_PORTRAIT_COUNT = 5;
+const MAX_PORTRAIT_COUNT = 4;
 
 type Props = {
   workerGroups: readonly WorkerGroup[];
