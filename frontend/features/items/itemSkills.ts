@@ -2,7 +2,7 @@ import type { PackSource } from '../../data/packSource';
 import type { Item } from '../../data/schema/item';
 import type { Skill } from '../../data/schema/skill';
 
-function grantsSkill(item: Item, skill: Skill): boolean {
+export function grantsSkill(item: Item, skill: Skill): boolean {
   switch (skill.kind) {
     case 'active':
       return item.taughtSkillId === skill.id;

@@ -1,4 +1,10 @@
-import { findDropSources, findNearestFastTravel, findOffers, findRecipes } from './itemSources';
+import {
+  findDropSources,
+  findNearestFastTravel,
+  findOffers,
+  findRanchProducers,
+  findRecipes,
+} from './itemSources';
 import { bundledPack } from '../../data/bundledPack';
 import type { Marker } from '../../data/schema/map';
 import { createCreature, createPack } from '../../test/packFixtures';
@@ -9,6 +15,10 @@ function createMarker(fields: Partial<Marker> & { id: string }): Marker {
 
 it('finds every recipe of an item', () => {
   expect(findRecipes(bundledPack, 'Pal_crystal_S')).toHaveLength(13);
+});
+
+it('finds the species that produce an item at a ranch', () => {
+  expect(findRanchProducers(bundledPack, 'Milk')).toMatchObject([{ id: 'CowPal' }]);
 });
 
 it('orders drops by rate, then species before boss forms', () => {
