@@ -1,6 +1,10 @@
+import { isEqual } from 'es-toolkit';
 import { create } from 'zustand';
 
 import { EMPTY_GOAL, type Goal } from './planner/plan';
+import type { SavedChain } from './savedChain';
+import type { PackSource } from '../../data/packSource';
+import { findRecord } from '../../data/records';
 
 export const BREEDING_MODES = ['parents', 'child', 'chain'] as const;
 type BreedingMode = (typeof BREEDING_MODES)[number];
@@ -36,5 +40,20 @@ export function applyBreedingPreset(preset: { mode?: string; creatureId?: string
 }
 
 export function updateGoal(changes: Partial<Goal>): void {
-  useBreedingStore.setState(({ goal }) => ({ goal: { ...goal, ...changes } }));
+  const { goal } = useBreedingStore.getState();
+  const nextGoal = { ...goal, ...changes };
+  // An equal goal with a new identity would restart the planner.
+  if (!isEqual(goal, nextGoal)) {
+    useBreedingStore.setState({ goal: nextGoal });
+  }
+}
+
+/** Restores the options that produced `chain`, without the passives that `pack` lacks. */
+export function restoreChainInputs(pack: PackSource, chain: SavedChain): void {
+  if (chain.kind === 'species') {
+    useBreedingStore.setState({ goal: EMPTY_GOAL, isCaughtOnly: chain.isCaughtOnly });
+  } else {
+    const passiveIds = chain.goal.passiveIds.filter((id) => findRecord(pack, 'skills', id));
+    updateGoal({ ...chain.goal, passiveIds });
+  }
 }

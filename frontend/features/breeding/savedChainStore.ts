@@ -1,7 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
-import { type ChainContent, MAX_SAVED_CHAIN_COUNT, savedChainSchema } from './savedChain';
+import { MAX_SAVED_CHAIN_COUNT, type SavedChain, savedChainSchema } from './savedChain';
 import { createPersistedStore } from '../../storage/persistedStore';
 
 export const useSavedChainStore = createPersistedStore({
@@ -12,12 +11,12 @@ export const useSavedChainStore = createPersistedStore({
 });
 
 /** Adds a chain at the top of the list. Returns false, and adds nothing, if the list is full. */
-export function saveChain(content: ChainContent, note: string): boolean {
+export function saveChain(chain: SavedChain): boolean {
   const { chains } = useSavedChainStore.getState();
   if (chains.length >= MAX_SAVED_CHAIN_COUNT) {
     return false;
   }
-  useSavedChainStore.setState({ chains: [{ ...content, id: randomUUID(), note }, ...chains] });
+  useSavedChainStore.setState({ chains: [chain, ...chains] });
   return true;
 }
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { individualSchema, MAX_ROSTER_SIZE } from './individual';
+import { type Individual, individualSchema, MAX_ROSTER_SIZE } from './individual';
 import { createPersistedStore } from '../../storage/persistedStore';
+import { setCatchCount, useProgressStore } from '../progress/progressStore';
 
 export const useRosterStore = createPersistedStore({
   name: 'roster',
@@ -9,3 +10,31 @@ export const useRosterStore = createPersistedStore({
   schema: z.object({ individuals: z.array(individualSchema).max(MAX_ROSTER_SIZE) }),
   initialState: { individuals: [] },
 });
+
+/**
+ * Replaces the individual with the same id, or adds it and marks its species caught. Returns
+ * false, and changes nothing, if the roster is full.
+ */
+export function saveIndividual(individual: Individual): boolean {
+  const { individuals } = useRosterStore.getState();
+  if (individuals.some(({ id }) => id === individual.id)) {
+    useRosterStore.setState({
+      individuals: individuals.map((other) => (other.id === individual.id ? individual : other)),
+    });
+    return true;
+  }
+  if (individuals.length >= MAX_ROSTER_SIZE) {
+    return false;
+  }
+  useRosterStore.setState({ individuals: [...individuals, individual] });
+  if (!useProgressStore.getState().creature[individual.creatureId]?.done) {
+    setCatchCount(individual.creatureId, 1);
+  }
+  return true;
+}
+
+export function removeIndividual(individualId: string): void {
+  useRosterStore.setState(({ individuals }) => ({
+    individuals: individuals.filter(({ id }) => id !== individualId),
+  }));
+}

@@ -6,9 +6,7 @@ import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
 import TextLink from '../../../components/TextLink';
 import { useActivePack } from '../../../context/PackContext';
-import { getRecord } from '../../../data/records';
 import type { Creature } from '../../../data/schema/creature';
-import { getSpeciesId } from '../../../data/species';
 import { openBreeding, useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRankedPairs } from '../hooks/useRankedPairs';
 import { getPairKey } from '../parentPairs';
@@ -16,14 +14,15 @@ import { getPairKey } from '../parentPairs';
 const TOP_PAIR_COUNT = 5;
 
 type Props = {
-  creature: Creature;
+  species: Creature;
+  /** Whether the card is on the screen of a boss form of `species`. */
+  isBossForm: boolean;
 };
 
-export default function BreedCard({ creature }: Props) {
+export default function BreedCard({ species, isBossForm }: Props) {
   const { t } = useTranslation();
-  const { pack, texts } = useActivePack();
+  const { texts } = useActivePack();
   const navigation = useAppNavigation();
-  const species = getRecord(pack, 'creatures', getSpeciesId(creature));
   const pairs = useRankedPairs(species.id);
 
   return (
@@ -38,7 +37,7 @@ export default function BreedCard({ creature }: Props) {
         )
       }
     >
-      {creature.isBoss && <Notice message={t('breeding.bossForm')} />}
+      {isBossForm && <Notice message={t('breeding.bossForm')} />}
       <RestrictionNotice species={species} />
       {pairs.slice(0, TOP_PAIR_COUNT).map((pair) => (
         <ParentPairRow key={getPairKey(pair)} pair={pair} />

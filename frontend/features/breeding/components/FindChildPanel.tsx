@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import ChildCard from './ChildCard';
-import SpeciesSelector from './SpeciesSelector';
+import SpeciesSelector from '../../roster/components/SpeciesSelector';
 import EmptyState from '../../../components/EmptyState';
 import Notice from '../../../components/Notice';
 import ScrollContent from '../../../components/ScrollContent';
@@ -21,12 +21,12 @@ export default function FindChildPanel() {
       <SpeciesSelector
         label={t('breeding.firstParent')}
         species={parentA}
-        onChange={(parentAId) => useBreedingStore.setState({ parentAId })}
+        onChange={({ id }) => useBreedingStore.setState({ parentAId: id })}
       />
       <SpeciesSelector
         label={t('breeding.secondParent')}
         species={parentB}
-        onChange={(parentBId) => useBreedingStore.setState({ parentBId })}
+        onChange={({ id }) => useBreedingStore.setState({ parentBId: id })}
       />
       {combos.length === 0 && (
         <EmptyState

@@ -6,7 +6,7 @@ import CaughtOnlyChip from './CaughtOnlyChip';
 import ParentFilterChip from './ParentFilterChip';
 import ParentPairRow from './ParentPairRow';
 import RestrictionNotice from './RestrictionNotice';
-import SpeciesSelector from './SpeciesSelector';
+import SpeciesSelector from '../../roster/components/SpeciesSelector';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
@@ -51,7 +51,7 @@ export default function FindParentsPanel({ child }: Props) {
       <SpeciesSelector
         label={t('breeding.child')}
         species={child}
-        onChange={(targetId) => useBreedingStore.setState({ targetId })}
+        onChange={({ id }) => useBreedingStore.setState({ targetId: id })}
       />
       {child ? (
         <RestrictionNotice species={child} />

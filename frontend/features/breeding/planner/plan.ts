@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { GENDERS } from '../../../constants/game';
+import { type Gender, GENDERS } from '../../../constants/game';
 import { individualSchema, ivsSchema, MAX_PASSIVE_COUNT } from '../../roster/individual';
 
 /** The passives and minimum IVs that a creature must have. */
@@ -44,6 +44,10 @@ export const EMPTY_GOAL: Goal = { passiveIds: [], minIvs: {} };
 
 export function isGoalEmpty({ passiveIds, minIvs }: Goal): boolean {
   return passiveIds.length === 0 && Object.keys(minIvs).length === 0;
+}
+
+export function getFixedGender(rule: GenderRule | undefined): Gender | undefined {
+  return GENDERS.find((gender) => gender === rule);
 }
 
 export function getTotalEggCount(steps: readonly PlanStep[]): number {

@@ -11,6 +11,7 @@ import { SPACING } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../../types/navigation';
 import { applyBreedingPreset, BREEDING_MODES, useBreedingStore } from '../breedingStore';
+import ChainPanel from '../components/chain/ChainPanel';
 import FindChildPanel from '../components/FindChildPanel';
 import FindParentsPanel from '../components/FindParentsPanel';
 import { useSpecies } from '../hooks/useBreedingTable';
@@ -58,6 +59,7 @@ export default function BreedingScreen() {
       </Toolbar>
       {mode === 'parents' && <FindParentsPanel key={target?.id} child={target} />}
       {mode === 'child' && <FindChildPanel />}
+      {mode === 'chain' && <ChainPanel target={target} />}
     </TabScreen>
   );
 }

@@ -5,12 +5,14 @@ import ButtonRow from '../../../components/ButtonRow';
 import NotFoundScreen from '../../../components/NotFoundScreen';
 import ScrollContent from '../../../components/ScrollContent';
 import { useActivePack } from '../../../context/PackContext';
-import { findRecord } from '../../../data/records';
+import { findRecord, getRecord } from '../../../data/records';
+import { getSpeciesId } from '../../../data/species';
 import { openMap } from '../../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../../types/navigation';
 import BreedCard from '../../breeding/components/BreedCard';
 import GameDescription from '../../catalog/components/GameDescription';
 import CatchControl from '../../catches/components/CatchControl';
+import RosterCard from '../../roster/components/RosterCard';
 import BossFightsCard from '../components/BossFightsCard';
 import CreatureHero from '../components/CreatureHero';
 import DropsCard from '../components/DropsCard';
@@ -28,6 +30,7 @@ export default function CreatureDetailScreen({ navigation, route }: ScreenProps<
   if (!creature) {
     return <NotFoundScreen />;
   }
+  const species = getRecord(pack, 'creatures', getSpeciesId(creature));
 
   return (
     <ScrollContent>
@@ -44,7 +47,8 @@ export default function CreatureDetailScreen({ navigation, route }: ScreenProps<
       <GameDescription record={creature} />
       <StatsCard creature={creature} />
       <WorkCard creature={creature} />
-      <BreedCard creature={creature} />
+      <BreedCard species={species} isBossForm={creature.isBoss} />
+      <RosterCard species={species} />
       <SkillCards creature={creature} />
       <MatchupsCard creature={creature} />
       <DropsCard creature={creature} />

@@ -20,7 +20,7 @@ const PORTRAIT_SIZE = 52;
 type Props = {
   label: string;
   species: Creature | undefined;
-  onChange: (speciesId: string) => void;
+  onChange: (species: Creature) => void;
 };
 
 export default function SpeciesSelector({ label, species, onChange }: Props) {
@@ -31,7 +31,7 @@ export default function SpeciesSelector({ label, species, onChange }: Props) {
 
   function handleSelect(creature: Creature) {
     setIsPickerOpen(false);
-    onChange(creature.id);
+    onChange(creature);
   }
 
   return (

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import IconWell from '../../../components/IconWell';
-import Touchable from '../../../components/Touchable';
-import type { Gender } from '../../../constants/game';
-import { SPACING } from '../../../constants/theme';
-import { useActivePack } from '../../../context/PackContext';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import CreaturePortrait from '../../catalog/components/CreaturePortrait';
-import GenderBadge from '../../roster/components/GenderBadge';
-import { useSpecies } from '../hooks/useBreedingTable';
+import AppText from '../../../../components/AppText';
+import IconWell from '../../../../components/IconWell';
+import Touchable from '../../../../components/Touchable';
+import type { Gender } from '../../../../constants/game';
+import { SPACING } from '../../../../constants/theme';
+import { useActivePack } from '../../../../context/PackContext';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import CreaturePortrait from '../../../catalog/components/CreaturePortrait';
+import GenderBadge from '../../../roster/components/GenderBadge';
+import { useSpecies } from '../../hooks/useBreedingTable';
 
 const PORTRAIT_SIZE = 56;
 

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import ParentPairRow from './ParentPairRow';
+import Card from '../../../components/Card';
+import TextLink from '../../../components/TextLink';
+import { BORDER_WIDTH, SPACING } from '../../../constants/theme';
+import { useActivePack } from '../../../context/PackContext';
+import { useTheme } from '../../../context/ThemeContext';
+import { getRecord } from '../../../data/records';
+import { openBreeding, useAppNavigation } from '../../../hooks/useAppNavigation';
+import CreatureRow from '../../catalog/components/CreatureRow';
+import { getNumberLabel } from '../../catalog/creatureLabels';
+import type { BreedableChild } from '../parentPairs';
+
+/** A missing species with the first owned pair that produces it. */
+export default function BreedableChildCard({ childId, pairs }: BreedableChild) {
+  const { t } = useTranslation();
+  const { pack } = useActivePack();
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const child = getRecord(pack, 'creatures', childId);
+  const [firstPair] = pairs;
+
+  return (
+    <Card style={styles.card}>
+      <CreatureRow
+        creature={child}
+        subtitle={getNumberLabel(t, child)}
+        controls={
+          <TextLink
+            label={t('breeding.pairCount', { count: pairs.length })}
+            onPress={() => openBreeding(navigation, { mode: 'parents', creatureId: childId })}
+          />
+        }
+      />
+      <View style={[styles.divider, { backgroundColor: colors.border }]} />
+      {firstPair && <ParentPairRow pair={firstPair} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  divider: { height: BORDER_WIDTH / 2 },
+});

@@ -1,0 +1,54 @@
+type Entry<Value> = { value: Value; priority: number };
+
+/** A binary min-heap. */
+export class PriorityQueue<Value> {
+  private readonly entries: Entry<Value>[] = [];
+
+  get size(): number {
+    return this.entries.length;
+  }
+
+  push(value: Value, priority: number): void {
+    const { entries } = this;
+    let index = entries.length;
+    while (index > 0) {
+      const parentIndex = (index - 1) >> 1;
+      const parent = entries[parentIndex];
+      if (!parent || parent.priority <= priority) {
+        break;
+      }
+      entries[index] = parent;
+      index = parentIndex;
+    }
+    entries[index] = { value, priority };
+  }
+
+  /** Removes and returns the value with the lowest priority. */
+  pop(): Value | undefined {
+    const firstEntry = this.entries[0];
+    const lastEntry = this.entries.pop();
+    if (lastEntry && lastEntry !== firstEntry) {
+      this.replaceRoot(lastEntry);
+    }
+    return firstEntry?.value;
+  }
+
+  private replaceRoot(entry: Entry<Value>): void {
+    const { entries } = this;
+    let index = 0;
+    while (true) {
+      const leftIndex = 2 * index + 1;
+      const left = entries[leftIndex];
+      const right = entries[leftIndex + 1];
+      const childIndex =
+        left && right && right.priority < left.priority ? leftIndex + 1 : leftIndex;
+      const child = entries[childIndex];
+      if (!child || entry.priority <= child.priority) {
+        break;
+      }
+      entries[index] = child;
+      index = childIndex;
+    }
+    entries[index] = entry;
+  }
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import GenderBadge from './GenderBadge';
+import IndividualTraits from './IndividualTraits';
+import Card from '../../../components/Card';
+import WrapRow from '../../../components/WrapRow';
+import { SPACING } from '../../../constants/theme';
+import type { Creature } from '../../../data/schema/creature';
+import CreatureRow from '../../catalog/components/CreatureRow';
+import type { Individual } from '../individual';
+
+type Props = {
+  species: Creature;
+  individual: Individual;
+  controls?: ReactNode;
+};
+
+export default function IndividualCard({ species, individual, controls }: Props) {
+  return (
+    <Card style={styles.card}>
+      <CreatureRow
+        creature={species}
+        value={<GenderBadge gender={individual.gender} />}
+        controls={controls}
+      />
+      <WrapRow>
+        <IndividualTraits individual={individual} />
+      </WrapRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingLeft: SPACING.md, paddingRight: SPACING.sm, paddingVertical: SPACING.md },
+});

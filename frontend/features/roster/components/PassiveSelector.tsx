@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import PassivePickerSheet from './PassivePickerSheet';
+import SelectedPassiveChips, { type PassiveSelectionProps } from './SelectedPassiveChips';
+import Chip from '../../../components/Chip';
+import { MAX_PASSIVE_COUNT } from '../individual';
+
+/** The selected passives and a chip that opens the picker. It goes inside a `WrapRow`. */
+export default function PassiveSelector({ selectedIds, onChange }: PassiveSelectionProps) {
+  const { t } = useTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function handlePickerClose(nextIds: string[]) {
+    setIsPickerOpen(false);
+    onChange(nextIds);
+  }
+
+  return (
+    <>
+      <SelectedPassiveChips selectedIds={selectedIds} onChange={onChange} />
+      {selectedIds.length < MAX_PASSIVE_COUNT && (
+        <Chip icon="add" label={t('roster.passives')} onPress={() => setIsPickerOpen(true)} />
+      )}
+      {isPickerOpen && <PassivePickerSheet initialIds={selectedIds} onClose={handlePickerClose} />}
+    </>
+  );
+}
