@@ -66,7 +66,7 @@ function* listCatalogReferences(tables: PackTables): Generator<ReferenceEntry> {
   for (const item of tables.items) {
     yield [
       `item "${item.id}"`,
-      { texts: [item.nameKey, item.descKey], skills: [item.taughtSkillId] },
+      { texts: [item.nameKey, item.descKey], skills: [item.taughtSkillId, item.implantSkillId] },
     ];
     if (item.effects) {
       yield [`an effect of item "${item.id}"`, listEffectReferences(item.effects)];

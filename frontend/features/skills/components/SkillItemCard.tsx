@@ -11,10 +11,17 @@ type Props = {
 };
 
 function grantsSkill(item: Item, skill: Skill): boolean {
-  return skill.kind === 'partner' ? item.id === skill.gearItemId : item.taughtSkillId === skill.id;
+  switch (skill.kind) {
+    case 'active':
+      return item.taughtSkillId === skill.id;
+    case 'passive':
+      return item.implantSkillId === skill.id;
+    case 'partner':
+      return item.id === skill.gearItemId;
+  }
 }
 
-/** The fruit that teaches an active skill, or the gear that unlocks a partner skill, if any. */
+/** The fruit, implant or gear that grants a skill, if there is any. */
 export default function SkillItemCard({ skill }: Props) {
   const { t } = useTranslation();
   const { pack } = useActivePack();
@@ -24,7 +31,7 @@ export default function SkillItemCard({ skill }: Props) {
     return null;
   }
   return (
-    <Card title={skill.kind === 'partner' ? t('skills.gear') : t('skills.fruit')}>
+    <Card title={t(`skills.itemTitles.${skill.kind}`)}>
       {items.map((item) => (
         <ItemRow key={item.id} item={item} />
       ))}

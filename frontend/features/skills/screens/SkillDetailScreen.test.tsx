@@ -14,6 +14,12 @@ it('links to the fruit that teaches an active skill', async () => {
   expect(screen.getByRole('button', { name: /Fire Skill Fruit: Fire Ball/ })).toBeOnTheScreen();
 });
 
+it('links to the implant that grants a passive', async () => {
+  await renderApp('skills/Noukin');
+
+  expect(screen.getByRole('button', { name: /Implant: Musclehead/ })).toBeOnTheScreen();
+});
+
 it('links to the gear that a partner skill needs', async () => {
   await renderApp('skills/PARTNERSKILL_ThunderBird');
 
