@@ -11,9 +11,9 @@ export function createEmailAddress(): string {
 
 /** Completes the sign-in form that is on screen, with the code that the SMTP sink received. */
 export async function completeSignIn(page: Page, email = createEmailAddress()) {
-  await page.getByLabel('Email address').fill(email);
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
-  const codeField = page.getByLabel('6-digit code');
+  const codeField = page.getByRole('textbox', { name: '6-digit code' });
   await expect(codeField).toBeVisible();
 
   const response = await page.request.get(`${BACKEND_URL}/dev/sign-in-code`, { params: { email } });

@@ -10,24 +10,34 @@ const OUTCOME_TONES = {
   restored: 'success',
   nothingToRestore: 'muted',
   pending: 'muted',
-  unconfirmed: 'success',
   failed: 'danger',
   refused: 'danger',
   otherAccount: 'danger',
 } as const;
 
 type Props = {
-  /** A cancellation needs no explanation, and the offline banner covers an unreachable service. */
-  outcome: Exclude<PurchaseOutcome, 'cancelled' | 'unreachable'>;
+  outcome: Exclude<PurchaseOutcome, 'cancelled'>;
 };
 
 export default function OutcomeNotice({ outcome }: Props) {
   const { t } = useTranslation();
-  const message = t(`store.outcomes.${outcome}`);
+  // The offline message says to try again, which after a payment would mean paying twice.
+  const message =
+    outcome === 'unreachable' ? t('common.offline.message') : t(`store.outcomes.${outcome}`);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
+  if (outcome === 'unreachable' || outcome === 'unconfirmed') {
+    return (
+      <Notice
+        tone="warning"
+        icon="cloud-offline"
+        title={t('common.offline.title')}
+        message={message}
+      />
+    );
+  }
   return <Notice tone={OUTCOME_TONES[outcome]} message={message} />;
 }

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import OutcomeNotice from './OutcomeNotice';
 import ProCard from './ProCard';
 import TipsCard from './TipsCard';
 import AppText from '../../../components/AppText';
@@ -25,15 +24,13 @@ export default function StoreOffers({ session }: Props) {
   const checkout = useCheckout(session);
   const productsQuery = useQuery({ queryKey: ['products'], queryFn: () => billing.products() });
   const products = productsQuery.data ?? [];
-  const { outcome } = checkout;
-  const isUnreachable = isOffline || outcome === 'unreachable' || outcome === 'unconfirmed';
 
   if (productsQuery.isPending) {
     return <LoadingState message={t('store.loading')} />;
   }
   return (
     <>
-      {isUnreachable && <OfflineBanner />}
+      {isOffline && <OfflineBanner />}
       {products.length === 0 && (
         <Notice message={t('store.unavailable')}>
           <Button
@@ -43,9 +40,6 @@ export default function StoreOffers({ session }: Props) {
             onPress={productsQuery.refetch}
           />
         </Notice>
-      )}
-      {outcome && outcome !== 'cancelled' && outcome !== 'unreachable' && (
-        <OutcomeNotice outcome={outcome} />
       )}
       <ProCard products={products} checkout={checkout} />
       <TipsCard products={products} checkout={checkout} />

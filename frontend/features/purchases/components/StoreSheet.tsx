@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import OutcomeNotice from './OutcomeNotice';
 import StoreOffers from './StoreOffers';
 import Sheet from '../../../components/Sheet';
 import SignInForm from '../../account/components/SignInForm';
@@ -8,14 +9,18 @@ import { closeStoreSheet, useStoreSheetStore } from '../storeSheetStore';
 
 export default function StoreSheet() {
   const { t } = useTranslation();
-  const isOpen = useStoreSheetStore((state) => state.isOpen);
+  const { isOpen, outcome } = useStoreSheetStore();
   const session = useSession();
 
   if (!isOpen) {
     return null;
   }
   return (
-    <Sheet title={t('store.title')} onClose={closeStoreSheet}>
+    <Sheet
+      title={t('store.title')}
+      onClose={closeStoreSheet}
+      footer={outcome && outcome !== 'cancelled' && <OutcomeNotice outcome={outcome} />}
+    >
       {session ? <StoreOffers session={session} /> : <SignInForm title={t('store.signInFirst')} />}
     </Sheet>
   );
