@@ -2,11 +2,10 @@ import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PackRelease } from '../api/backendSchemas';
-import { showToast } from '../components/overlay/overlayStore';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../features/account/sessionStore';
-import { installUpdate, offerRelease } from '../features/data-update/packUpdateStore';
+import { offerRelease } from '../features/data-update/packUpdateStore';
+import { showReleaseToast } from '../features/data-update/releaseToast';
 import { applyAccountEntitlement } from '../features/purchases/entitlementStore';
 import { ENTITLEMENT_QUERY_KEY } from '../features/purchases/hooks/useEntitlementSync';
 import { useIsOffline } from '../hooks/useIsOffline';
@@ -30,14 +29,6 @@ export function useLiveUpdates(): void {
       queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY }, { cancelRefetch: false });
     }
 
-    function announceRelease(release: PackRelease): void {
-      const action = {
-        label: t('dataUpdate.download'),
-        onPress: () => installUpdate(packStorage, release),
-      };
-      showToast({ message: t('dataUpdate.available'), action });
-    }
-
     return backend.subscribeToEvents(session.token, {
       onOpen: startSync,
       onUnauthorized: startSync,
@@ -45,7 +36,7 @@ export function useLiveUpdates(): void {
         if (event.type === 'entitlement') {
           applyAccountEntitlement(session, event.entitlement);
         } else if (offerRelease(event.dataPack)) {
-          announceRelease(event.dataPack);
+          showReleaseToast(t, packStorage, event.dataPack);
         }
       },
     });

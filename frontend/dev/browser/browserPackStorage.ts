@@ -2,16 +2,14 @@ import axios from 'axios';
 
 import type { PackStorage } from '../../services/packStorage';
 
-async function loadFiles(packId: string): Promise<Map<string, ArrayBuffer>> {
+async function loadFiles(packId: string): Promise<Map<string, ArrayBuffer | undefined>> {
   const cache = await caches.open(packId);
-  const files = new Map<string, ArrayBuffer>();
-  for (const request of await cache.keys()) {
+  const requests = await cache.keys();
+  const entries = requests.map(async (request) => {
     const response = await cache.match(request);
-    if (response) {
-      files.set(new URL(request.url).pathname, await response.arrayBuffer());
-    }
-  }
-  return files;
+    return [new URL(request.url).pathname, await response?.arrayBuffer()] as const;
+  });
+  return new Map(await Promise.all(entries));
 }
 
 /** Keeps each pack in one cache of Cache Storage, which has no synchronous read. */

@@ -67,7 +67,8 @@ export async function checkForUpdate(backend: BackendClient): Promise<void> {
 }
 
 export async function installUpdate(packStorage: PackStorage, release: PackRelease): Promise<void> {
-  if (isUpdateRunning()) {
+  // Staging the active pack again would overwrite the files in use.
+  if (isUpdateRunning() || !isNewRelease(release)) {
     return;
   }
   const controller = new AbortController();

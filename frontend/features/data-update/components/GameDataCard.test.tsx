@@ -107,6 +107,17 @@ it('offers a pushed release without downloading it, even on Wi-Fi', async () => 
   expect(downloadSpy).not.toHaveBeenCalled();
 });
 
+it('reports a failed download that was started from the toast', async () => {
+  const backend = createFakeBackend();
+  const { user } = await renderSignedInApp('', { backend });
+  const dataPack = createRelease(validArchive);
+  await act(async () => backend.pushEvent({ type: 'dataPack', dataPack }));
+
+  await user.press(screen.getByRole('button', { name: 'Download' }));
+
+  expect(await screen.findByText('Couldn’t update your game data')).toBeOnTheScreen();
+});
+
 it('counts a hidden catch once a pack has that creature', async () => {
   const creatures = bundledPack.getTable('creatures');
   const lamball = creatures.find(({ id }) => id === 'SheepBall');

@@ -6,6 +6,7 @@ import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import IconWell from '../../../components/IconWell';
 import ListRow from '../../../components/ListRow';
+import WrapRow from '../../../components/WrapRow';
 import { useActivePackStore } from '../activePackStore';
 
 export default function GameDataCard() {
@@ -17,14 +18,16 @@ export default function GameDataCard() {
     : t('dataUpdate.bundled');
 
   return (
-    <Card
-      title={t('dataUpdate.title')}
-      accessory={<Badge tone="Leaf" label={t('dataUpdate.gamePatch', { gamePatch })} />}
-    >
+    <Card title={t('dataUpdate.title')}>
       <ListRow
         leading={<IconWell icon="library" tone="Leaf" />}
         title={t('dataUpdate.version', { version })}
-        subtitle={origin}
+        subtitle={
+          <WrapRow>
+            <Badge tone="Leaf" label={t('dataUpdate.gamePatch', { gamePatch })} />
+            <Badge label={origin} />
+          </WrapRow>
+        }
       />
       <UpdateStatus />
       <UpdateButton />

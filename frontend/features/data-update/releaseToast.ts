@@ -1,0 +1,25 @@
+import type { TFunction } from 'i18next';
+
+import { installUpdate, usePackUpdateStore } from './packUpdateStore';
+import type { PackRelease } from '../../api/backendSchemas';
+import { showToast } from '../../components/overlay/overlayStore';
+import type { PackStorage } from '../../services/packStorage';
+
+/** Offers a release on whichever screen is open. Settings has the progress and any error's cause. */
+export function showReleaseToast(
+  t: TFunction,
+  packStorage: PackStorage,
+  release: PackRelease,
+): void {
+  async function downloadRelease(): Promise<void> {
+    await installUpdate(packStorage, release);
+    if (usePackUpdateStore.getState().step === 'failed') {
+      showToast({ tone: 'danger', message: t('dataUpdate.errors.title') });
+    }
+  }
+
+  showToast({
+    message: t('dataUpdate.available'),
+    action: { label: t('dataUpdate.download'), onPress: downloadRelease },
+  });
+}
