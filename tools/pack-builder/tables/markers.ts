@@ -9,7 +9,9 @@ import { z } from 'zod';
 
 import type { BuildContext } from '../buildContext';
 import type { ExportRow } from '../export/ExportRow';
-import type { DataTableName } from '../export/GameExport';
+import type { DataTableName, GameExport } from '../export/GameExport';
+
+const MARKERS_PATH = 'supplement/markers.json';
 
 /** The other types' subtypes are internal area and grade ids, which the app cannot word. */
 const TYPES_WITH_SUBTYPE: readonly MarkerType[] = ['fieldBoss', 'merchant', 'npc', 'fastTravel'];
@@ -41,8 +43,16 @@ function findReferencedTableName(
   }
 }
 
+export type MarkerPosition = Pick<Marker, 'type' | 'mapId' | 'x' | 'y'>;
+
+export function listMarkerPositions(gameExport: GameExport): MarkerPosition[] {
+  return gameExport
+    .readRecords(MARKERS_PATH, 'id')
+    .rows.map((row) => ({ type: row.getEnum('type', MARKER_TYPES), ...readPosition(row) }));
+}
+
 export function buildMarkers({ gameExport, locales }: BuildContext): Marker[] {
-  return gameExport.readRecords('supplement/markers.json', 'id').rows.map((row) => {
+  return gameExport.readRecords(MARKERS_PATH, 'id').rows.map((row) => {
     const type = row.getEnum('type', MARKER_TYPES);
     const subtype = TYPES_WITH_SUBTYPE.includes(type) ? row.findString('subtype') : undefined;
     const tableName = findReferencedTableName(type, subtype);

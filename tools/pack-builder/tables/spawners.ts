@@ -4,7 +4,9 @@ import type { Spawner, WorldMap } from '@hatchlore/frontend/data/schema/map';
 import type { BuildContext } from '../buildContext';
 import { createRosterReader, listPlacements, type Placement } from './spawnRosters';
 
-function getMapId(maps: readonly WorldMap[], { x, y }: Placement): MapId {
+export type MapExtent = Pick<WorldMap, 'id' | 'bounds'>;
+
+function getMapId(maps: readonly MapExtent[], { x, y }: Placement): MapId {
   // The two maps' bounds overlap, and the overlap belongs to the tree.
   const isOnTree = maps.some(
     ({ id, bounds }) =>
@@ -13,7 +15,7 @@ function getMapId(maps: readonly WorldMap[], { x, y }: Placement): MapId {
   return isOnTree ? 'Tree' : 'MainMap';
 }
 
-export function buildSpawners(context: BuildContext, maps: readonly WorldMap[]): Spawner[] {
+export function buildSpawners(context: BuildContext, maps: readonly MapExtent[]): Spawner[] {
   const readRoster = createRosterReader(context);
   const spawnersByKey = new Map<string, Spawner>();
 
