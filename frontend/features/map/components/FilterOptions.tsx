@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import MarkerTypeIcon from './MarkerTypeIcon';
+import Card from '../../../components/Card';
+import IconWell from '../../../components/IconWell';
+import OptionRow from '../../../components/OptionRow';
+import { MARKER_TYPES } from '../../../constants/game';
+import { SPACING } from '../../../constants/theme';
+import { useActivePack } from '../../../context/PackContext';
+import { useNumberFormat } from '../../../hooks/useNumberFormat';
+import { toggleMarkerType, updateMapFilter, useMapFilterStore } from '../mapFilterStore';
+import { useMapViewStore } from '../mapViewStore';
+import { countMarkers } from '../markers';
+
+const ICON_SIZE = 34;
+
+export default function FilterOptions() {
+  const { t } = useTranslation();
+  const { pack } = useActivePack();
+  const { formatNumber } = useNumberFormat();
+  const mapId = useMapViewStore((view) => view.mapId);
+  const { markerTypes, isBeatenHidden } = useMapFilterStore();
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Card style={styles.group}>
+        <OptionRow
+          role="checkbox"
+          label={t('map.hideBeaten')}
+          leading={<IconWell icon="eye-off" tone="success" size={ICON_SIZE} />}
+          isSelected={isBeatenHidden}
+          onPress={() => updateMapFilter({ isBeatenHidden: !isBeatenHidden })}
+        />
+      </Card>
+      <Card style={styles.group}>
+        {MARKER_TYPES.map((type) => (
+          <OptionRow
+            key={type}
+            role="checkbox"
+            label={t(`map.types.${type}`)}
+            detail={formatNumber(countMarkers(pack, mapId, type))}
+            leading={<MarkerTypeIcon type={type} size={ICON_SIZE} />}
+            isSelected={markerTypes.includes(type)}
+            onPress={() => toggleMarkerType(type)}
+          />
+        ))}
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  group: { gap: 0, paddingVertical: SPACING.xs },
+});

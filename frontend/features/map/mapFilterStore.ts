@@ -1,0 +1,36 @@
+import { xor } from 'es-toolkit';
+import { z } from 'zod';
+
+import { clearSubject } from './mapViewStore';
+import { DEFAULT_MARKER_TYPES } from './markers';
+import { MARKER_TYPES, type MarkerType } from '../../constants/game';
+import { createPersistedStore } from '../../storage/persistedStore';
+
+const mapFilterSchema = z.object({
+  markerTypes: z.array(z.enum(MARKER_TYPES)),
+  isBeatenHidden: z.boolean(),
+});
+
+type MapFilter = z.infer<typeof mapFilterSchema>;
+
+export const DEFAULT_MAP_FILTER: MapFilter = {
+  markerTypes: DEFAULT_MARKER_TYPES,
+  isBeatenHidden: false,
+};
+
+export const useMapFilterStore = createPersistedStore({
+  name: 'mapFilter',
+  version: 1,
+  schema: mapFilterSchema,
+  initialState: DEFAULT_MAP_FILTER,
+});
+
+/** Also clears the subject, which would otherwise hide the effect of the change. */
+export function updateMapFilter(changes: Partial<MapFilter>): void {
+  useMapFilterStore.setState(changes);
+  clearSubject();
+}
+
+export function toggleMarkerType(type: MarkerType): void {
+  updateMapFilter({ markerTypes: xor(useMapFilterStore.getState().markerTypes, [type]) });
+}
