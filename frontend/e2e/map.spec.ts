@@ -32,7 +32,7 @@ test('"Show on map" works again after the filter was removed', async ({ page }) 
   await expect(page.getByText('Lv. 1–5')).toBeVisible();
 });
 
-test('merchants that no zoom separates are listed', async ({ page }) => {
+test('a cluster zooms in, and lists the markers that no zoom separates', async ({ page }) => {
   await page.goto('/map?markerId=merchant:-116506_-23892');
   await page.getByRole('button', { name: 'Towers', exact: true }).click();
   await page.getByRole('button', { name: 'Field bosses', exact: true }).click();
@@ -40,6 +40,8 @@ test('merchants that no zoom separates are listed', async ({ page }) => {
   await page.getByRole('checkbox', { name: /Merchants/ }).click();
   await page.getByRole('button', { name: 'Done' }).click();
 
+  await page.getByRole('button', { name: 'Merchants · 3 locations' }).click();
+  await expect(page.getByRole('button', { name: /^Medal Merchant/ })).toBeInViewport();
   await page.getByRole('button', { name: 'Merchants · 2 locations' }).click();
   await page
     .getByRole('dialog')
