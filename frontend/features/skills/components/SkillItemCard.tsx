@@ -2,24 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import Card from '../../../components/Card';
 import { useActivePack } from '../../../context/PackContext';
-import type { Item } from '../../../data/schema/item';
 import type { Skill } from '../../../data/schema/skill';
 import ItemRow from '../../items/components/ItemRow';
+import { grantsSkill } from '../../items/itemSkills';
 
 type Props = {
   skill: Skill;
 };
-
-function grantsSkill(item: Item, skill: Skill): boolean {
-  switch (skill.kind) {
-    case 'active':
-      return item.taughtSkillId === skill.id;
-    case 'passive':
-      return item.implantSkillId === skill.id;
-    case 'partner':
-      return item.id === skill.gearItemId;
-  }
-}
 
 /** The fruit, implant or gear that grants a skill, if there is any. */
 export default function SkillItemCard({ skill }: Props) {
