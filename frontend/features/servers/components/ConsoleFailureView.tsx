@@ -41,6 +41,10 @@ export default function ConsoleFailureView({
   const needsPassword = isPasswordFailure(failure);
   const needsSetupHelp = failure === 'unreachable' && !isCompact;
 
+  function editPassword() {
+    navigation.navigate('ServerForm', { serverId: server.id, focusedField: 'password' });
+  }
+
   return (
     <>
       <Container
@@ -56,7 +60,7 @@ export default function ConsoleFailureView({
                 ? t('servers.failures.editPassword')
                 : t('servers.failures.enterPassword')
             }
-            onPress={() => navigation.navigate('ServerForm', { serverId: server.id })}
+            onPress={editPassword}
           />
         )}
         {failure !== 'missingPassword' && (

@@ -9,10 +9,11 @@ type Props = {
   control: ServerForm['control'];
   /** True while a stored password applies to the address in the form. */
   isOptional: boolean;
+  autoFocus: boolean;
   onSubmit: () => void;
 };
 
-export default function PasswordField({ control, isOptional, onSubmit }: Props) {
+export default function PasswordField({ control, isOptional, autoFocus, onSubmit }: Props) {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
 
@@ -22,6 +23,7 @@ export default function PasswordField({ control, isOptional, onSubmit }: Props) 
       name="password"
       label={t('servers.form.password')}
       hint={isOptional ? t('servers.form.passwordKeepHint') : t('servers.form.passwordHint')}
+      autoFocus={autoFocus}
       secureTextEntry={!isVisible}
       autoComplete="current-password"
       autoCapitalize="none"

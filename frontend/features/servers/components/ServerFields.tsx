@@ -16,10 +16,16 @@ import { canKeepPassword, resolveEndpoint } from '../serverForm';
 type Props = {
   form: ServerForm;
   passwordOrigin: string | null;
+  shouldFocusPassword: boolean;
   onSubmit: () => void;
 };
 
-export default function ServerFields({ form, passwordOrigin, onSubmit }: Props) {
+export default function ServerFields({
+  form,
+  passwordOrigin,
+  shouldFocusPassword,
+  onSubmit,
+}: Props) {
   const { t } = useTranslation();
   const { control, setFocus, setValue } = form;
   const [host, port, useTls] = useWatch({ control, name: ['host', 'port', 'useTls'] });
@@ -48,6 +54,7 @@ export default function ServerFields({ form, passwordOrigin, onSubmit }: Props) 
       <PasswordField
         control={control}
         isOptional={canKeepPassword({ host, port, useTls }, passwordOrigin)}
+        autoFocus={shouldFocusPassword}
         onSubmit={onSubmit}
       />
       <Card>

@@ -27,7 +27,12 @@ export default function ServerFormScreen({ navigation, route }: ScreenProps<'Ser
 
   return (
     <ScrollContent>
-      <ServerFields form={form} passwordOrigin={passwordOrigin} onSubmit={submitForm} />
+      <ServerFields
+        form={form}
+        passwordOrigin={passwordOrigin}
+        shouldFocusPassword={route.params?.focusedField === 'password'}
+        onSubmit={submitForm}
+      />
       <Button
         icon="checkmark"
         label={t('common.save')}
