@@ -18,7 +18,7 @@ export default function WorkerPortraits({ workerGroups }: Props) {
   return (
     <WrapRow>
       {workerGroups.slice(0, MAX_PORTRAIT_COUNT).map(({ creature }) => (
-        <CreaturePortrait key={creature.id} creature={creature} size={30} />
+        <CreaturePortrait key={creature.id} creature={creature} size={26} />
       ))}
       {overflowCount > 0 && <Badge label={`+${formatNumber(overflowCount)}`} />}
     </WrapRow>
