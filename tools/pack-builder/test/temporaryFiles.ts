@@ -11,7 +11,7 @@ afterEach(() => {
 });
 
 /** Writes `files`, by relative path, to a new directory that is removed after the test. */
-export function createTemporaryDirectory(files: Record<string, string> = {}): string {
+export function createTemporaryDirectory(files: Record<string, string | Uint8Array> = {}): string {
   const directory = mkdtempSync(path.join(tmpdir(), 'pack-builder-'));
   createdDirectories.push(directory);
   for (const [filePath, content] of Object.entries(files)) {
