@@ -3,9 +3,13 @@ import {
   type StorePersistence,
   type StoreUpdate,
 } from '../../storage/persistedStore';
+import { useBasesStore } from '../bases/basesStore';
+import { useTeamsStore } from '../boss-team/teamsStore';
+import { useSavedChainStore } from '../breeding/savedChainStore';
 import { PROGRESS_KINDS, type ProgressKind } from '../progress/progress';
 import { useProgressStore } from '../progress/progressStore';
 import { useRosterStore } from '../roster/rosterStore';
+import { useServersStore } from '../servers/serversStore';
 
 type RecordLabelKey =
   | `tracker.categories.${ProgressKind}`
@@ -36,6 +40,19 @@ export function listCountChanges(updates: readonly StoreUpdate[]): CountChange[]
         Object.values(progress[kind]).filter(({ done }) => done).length,
       ]),
     ),
+    ...compareCounts(updates, useBasesStore, ({ worlds, bases }) => [
+      ['backup.records.worlds', worlds.length],
+      ['backup.records.bases', bases.length],
+    ]),
+    ...compareCounts(updates, useTeamsStore, ({ teams }) => [
+      ['backup.records.teams', teams.length],
+    ]),
+    ...compareCounts(updates, useSavedChainStore, ({ chains }) => [
+      ['backup.records.chains', chains.length],
+    ]),
+    ...compareCounts(updates, useServersStore, ({ servers }) => [
+      ['backup.records.servers', servers.length],
+    ]),
     ...compareCounts(updates, useRosterStore, ({ individuals }) => [
       ['backup.records.roster', individuals.length],
     ]),

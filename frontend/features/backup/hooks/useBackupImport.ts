@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/overlay/overlayStore';
 import { useServices } from '../../../context/ServicesContext';
 import { pickImportFile } from '../../../services/pickImportFile';
-import { commitStoreUpdates, type StoreUpdate } from '../../../storage/persistedStore';
+import type { StoreUpdate } from '../../../storage/persistedStore';
+import { deleteUnusedPasswords } from '../../servers/serverPasswords';
+import { useServersStore } from '../../servers/serversStore';
 import { type BackupFailureReason, parseBackup } from '../backupFile';
-import { BACKUP_STORES } from '../backupStores';
+import { BACKUP_STORES, restoreBackup } from '../backupStores';
 
 type ImportState =
   | { step: 'idle' }
@@ -23,7 +25,7 @@ type BackupImport = {
 
 export function useBackupImport(): BackupImport {
   const { t } = useTranslation();
-  const { files } = useServices();
+  const { files, secureStorage } = useServices();
   const [state, setState] = useState<ImportState>({ step: 'idle' });
 
   async function readFile(): Promise<ImportState> {
@@ -46,14 +48,16 @@ export function useBackupImport(): BackupImport {
   }
 
   async function applyUpdates(updates: StoreUpdate[]): Promise<void> {
+    const previousServers = useServersStore.getState().servers;
     try {
-      await commitStoreUpdates(updates);
+      await restoreBackup(updates);
     } catch {
       showToast({ tone: 'danger', message: t('backup.importFailed') });
       return;
     }
     setState({ step: 'idle' });
     showToast({ message: t('backup.imported') });
+    await deleteUnusedPasswords(secureStorage, previousServers, useServersStore.getState().servers);
   }
 
   return { state, pickFile, applyUpdates, cancelImport: () => setState({ step: 'idle' }) };

@@ -7,10 +7,12 @@ import IconButton from '../../../components/IconButton';
 import NoResults from '../../../components/NoResults';
 import SectionHeader from '../../../components/SectionHeader';
 import TabScreen from '../../../components/TabScreen';
+import TextLink from '../../../components/TextLink';
 import VirtualList from '../../../components/VirtualList';
 import { SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { searchByName } from '../../../data/nameSearch';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { getTrackedRecords } from '../../progress/completion';
 import type { ProgressKind } from '../../progress/progress';
 import { useProgressStore } from '../../progress/progressStore';
@@ -20,6 +22,7 @@ import MissingRow from '../components/MissingRow';
 import MissingSearchBar from '../components/MissingSearchBar';
 
 export default function TrackerScreen() {
+  const navigation = useAppNavigation();
   const { t } = useTranslation();
   const { pack, texts } = useActivePack();
   const [kind, setKind] = useState<ProgressKind>('creature');
@@ -45,10 +48,16 @@ export default function TrackerScreen() {
       <CategoriesCard selectedKind={kind} onSelect={setKind} />
       <SectionHeader
         title={t('tracker.missing')}
-        accessory={t('common.labelWithCount', {
-          label: t(`tracker.categories.${kind}`),
-          total: missingRecords.length,
-        })}
+        accessory={
+          kind === 'creature' ? (
+            <TextLink
+              label={t('screens.BreedNow')}
+              onPress={() => navigation.navigate('BreedNow')}
+            />
+          ) : (
+            t(`tracker.categories.${kind}`)
+          )
+        }
       />
     </View>
   );
