@@ -1,6 +1,5 @@
 from datetime import datetime
 
-import asyncpg
 from sqlalchemy import DateTime, MetaData, Text, exc
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -14,12 +13,12 @@ POOL_SIZE = 10
 # Below the app's 8 s request timeout, so that an outage is reported as a 503.
 DATABASE_TIMEOUT_SECONDS = 5
 
-# SQLAlchemy does not wrap every error that asyncpg raises while it connects.
-DATABASE_ERRORS = (
-    exc.DBAPIError,
+# The errors of an outage. IntegrityError, DataError and ProgrammingError would be bugs.
+DATABASE_OUTAGE_ERRORS = (
+    exc.OperationalError,
+    exc.InterfaceError,
+    exc.InternalError,
     exc.TimeoutError,
-    asyncpg.PostgresError,
-    asyncpg.InterfaceError,
     OSError,
 )
 
@@ -37,15 +36,6 @@ class Base(DeclarativeBase):
             }
         ),
         type_annotation_map={datetime: DateTime(timezone=True), str: Text},
-    )
-
-
-def is_statement_error(error: Exception) -> bool:
-    """Return whether a working connection rejected a statement, which is a bug and no outage."""
-    return (
-        isinstance(error, exc.DBAPIError)
-        and error.statement is not None
-        and not error.connection_invalidated
     )
 
 

@@ -10,7 +10,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from app.database import DATABASE_ERRORS, is_statement_error
+from app.database import DATABASE_OUTAGE_ERRORS
 from app.schemas import CamelModel
 
 logger = logging.getLogger(__name__)
@@ -125,12 +125,10 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(ApiError(code, error.detail, error.headers), error.status_code)
 
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
-        if is_statement_error(error):
-            raise error
         logger.error("%s %s failed: %r", request.method, request.url.path, error)
         return create_error_response(
             ApiError(ErrorCode.SERVICE_UNAVAILABLE, "the database is unavailable")
         )
 
-    for error_class in DATABASE_ERRORS:
+    for error_class in DATABASE_OUTAGE_ERRORS:
         app.add_exception_handler(error_class, handle_database_error)

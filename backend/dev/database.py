@@ -70,7 +70,7 @@ def create_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     maintenance_url = replace_database_name(database_url, MAINTENANCE_DATABASE_NAME)
-    execute_statement(maintenance_url, f"DROP DATABASE {quote_database_name(database_url)} (FORCE)")
+    execute_statement(maintenance_url, f"DROP DATABASE {quote_database_name(database_url)}")
 
 
 def create_alembic_config(database_url: str) -> Config:

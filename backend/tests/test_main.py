@@ -3,7 +3,7 @@ import json
 import pytest
 from pydantic import PostgresDsn
 from sqlalchemy import text
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import ProgrammingError
 
 from app.export_openapi import OPENAPI_PATH, serialize_openapi_document
 from app.main import create_app
@@ -34,7 +34,7 @@ async def test_unreachable_database_is_a_503(settings, receipt_verifiers, unused
 async def test_rejected_statement_is_not_reported_as_an_outage(client, monkeypatch):
     monkeypatch.setattr("app.health.select", lambda _value: text("SELECT missing_column"))
 
-    with pytest.raises(DBAPIError):
+    with pytest.raises(ProgrammingError):
         await client.get("/health")
 
 

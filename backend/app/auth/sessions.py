@@ -3,7 +3,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.auth.models import UserSession
@@ -12,6 +12,11 @@ from app.events.notifications import notify_user
 from app.hashing import compute_keyed_hash
 
 SESSION_LIFETIME = timedelta(days=90)
+
+# Built once, because every authenticated request runs it.
+ACTIVE_SESSION_QUERY = select(UserSession).where(
+    UserSession.id == bindparam("session_id"), UserSession.expires_at > func.now()
+)
 
 
 class InvalidSessionError(ApiError):
@@ -49,9 +54,7 @@ async def create_session(database: AsyncSession, user_id: UUID) -> UserSession:
 
 
 async def get_active_session(database: AsyncSession, session_id: UUID) -> UserSession:
-    session = await database.scalar(
-        select(UserSession).where(UserSession.id == session_id, UserSession.expires_at > func.now())
-    )
+    session = await database.scalar(ACTIVE_SESSION_QUERY, {"session_id": session_id})
     if session is None:
         raise InvalidSessionError
     return session

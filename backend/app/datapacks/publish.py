@@ -7,10 +7,11 @@ from pathlib import Path
 
 import aiofiles.os
 from sqlalchemy import text
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.config import DataPackSettings, load_settings_or_exit
-from app.database import DATABASE_ERRORS, create_database_engine
+from app.database import create_database_engine
 from app.datapacks.archive import PublishError, validate_archive
 from app.datapacks.models import DataPack, find_latest_data_pack
 from app.datapacks.storage import get_pack_path, read_chunks, stage_file
@@ -66,8 +67,10 @@ def parse_zip_path() -> Path:
 def publish_or_exit(zip_path: Path, settings: DataPackSettings) -> None:
     try:
         data_pack = asyncio.run(publish_file(settings, zip_path))
-    except (PublishError, *DATABASE_ERRORS) as error:
+    except (PublishError, OSError) as error:
         raise SystemExit(f"cannot publish {zip_path}: {error}") from None
+    except DBAPIError as error:
+        raise SystemExit(f"cannot publish {zip_path}: database error: {error.orig}") from None
     print(f"Published pack {data_pack.version} with SHA-256 {data_pack.checksum}")
 
 

@@ -6,12 +6,19 @@ from uuid import UUID
 
 import asyncpg
 
-from app.database import DATABASE_ERRORS, DATABASE_TIMEOUT_SECONDS
+from app.database import DATABASE_TIMEOUT_SECONDS
 from app.events.notifications import ALL_USERS_PAYLOAD, CHANNEL
 
 RECONNECT_DELAY_SECONDS = 1.0
 KEEPALIVE_INTERVAL_SECONDS = 30.0
 MAX_CONCURRENT_REFRESH_COUNT = 2
+
+CONNECTION_ERRORS = (
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+    asyncpg.InternalClientError,
+    OSError,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -52,7 +59,7 @@ class ChangeListener:
         while True:
             try:
                 await self._listen_until_disconnected()
-            except DATABASE_ERRORS as error:
+            except CONNECTION_ERRORS as error:
                 logger.warning("the LISTEN connection failed and will be reopened: %r", error)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 

@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from app.auth.models import UserSession
 from app.auth.sessions import InvalidSessionError, decode_session_id, get_active_session
 from app.context import AppContext
-from app.database import DATABASE_ERRORS
+from app.database import DATABASE_OUTAGE_ERRORS
 from app.datapacks.models import find_latest_data_pack
 from app.datapacks.router import build_release
 from app.dependencies import ContextDep
@@ -42,7 +42,7 @@ async def serve_events(websocket: WebSocket, context: ContextDep) -> None:
             await websocket.close(status.WS_1008_POLICY_VIOLATION, str(error))
         except InvalidSessionError as error:
             await websocket.close(INVALID_SESSION_CLOSE_CODE, error.detail)
-        except DATABASE_ERRORS:
+        except DATABASE_OUTAGE_ERRORS:
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER, "the database is unavailable")
 
 
@@ -98,7 +98,7 @@ async def push_changes(websocket: WebSocket, context: AppContext, session: UserS
                 if event not in previous_events:
                     await websocket.send_text(event.model_dump_json())
             previous_events = events
-            await wait_for_signal(change_signal, deadline=session.expires_at)
+            await wait_for_change(change_signal, session)
 
 
 async def read_current_events(
@@ -116,7 +116,11 @@ async def read_current_events(
     return events
 
 
-async def wait_for_signal(signal: asyncio.Event, deadline: datetime) -> None:
-    with suppress(TimeoutError):
-        async with asyncio.timeout((deadline - datetime.now(UTC)).total_seconds()):
-            await signal.wait()
+async def wait_for_change(change_signal: asyncio.Event, session: UserSession) -> None:
+    """Return once `change_signal` is set, or raise if `session` expires first."""
+    remaining_lifetime = session.expires_at - datetime.now(UTC)
+    try:
+        async with asyncio.timeout(remaining_lifetime.total_seconds()):
+            await change_signal.wait()
+    except TimeoutError:
+        raise InvalidSessionError from None

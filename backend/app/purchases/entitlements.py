@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,6 +21,12 @@ IS_REVOKED = exists().where(
     or_(Purchase.purchased_at.is_(None), Purchase.purchased_at <= Revocation.revoked_at),
 )
 
+QUANTITY_BY_PRODUCT_QUERY = (
+    select(Purchase.product_id, func.sum(Purchase.quantity))
+    .where(Purchase.user_id == bindparam("user_id"), ~IS_REVOKED)
+    .group_by(Purchase.product_id)
+)
+
 
 class ReceiptClaimedError(ApiError):
     def __init__(self) -> None:
@@ -32,11 +38,7 @@ def match_purchase(store: Store, purchase_key: str) -> ColumnElement[bool]:
 
 
 async def compute_entitlement(database: AsyncSession, user_id: UUID) -> Entitlement:
-    rows = await database.execute(
-        select(Purchase.product_id, func.sum(Purchase.quantity))
-        .where(Purchase.user_id == user_id, ~IS_REVOKED)
-        .group_by(Purchase.product_id)
-    )
+    rows = await database.execute(QUANTITY_BY_PRODUCT_QUERY, {"user_id": user_id})
     entitlement = Entitlement(pro=False, tips_total=0, user_id=user_id)
     for product_id, quantity in rows:
         if product_id == ProductId.PRO:
