@@ -15,7 +15,7 @@ const levelPath = path.join(worldPath, 'Level.sav');
 function runConverter(...commandArguments: string[]) {
   return spawnSync(
     process.execPath,
-    [require.resolve('tsx/cli'), path.join(__dirname, 'cli.ts'), ...commandArguments],
+    ['--require', 'tsx/cjs', path.join(__dirname, 'cli.ts'), ...commandArguments],
     { encoding: 'utf8', env: { ...process.env, INIT_CWD: workingDirectory } },
   );
 }

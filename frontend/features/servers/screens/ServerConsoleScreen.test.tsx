@@ -100,17 +100,22 @@ describe('password', () => {
 describe('polling', () => {
   const fetchServerStatus = jest.spyOn(serverConnection, 'fetchServerStatus');
 
+  /** Awaits the requests themselves, because a `findBy` query would advance the fake clock. */
+  async function settleRequests() {
+    await act(() => Promise.allSettled(fetchServerStatus.mock.results.map(({ value }) => value)));
+    await act(() => jest.advanceTimersByTimeAsync(0));
+  }
+
   async function countRefreshes(durationMs: number) {
     fetchServerStatus.mockClear();
     await act(() => jest.advanceTimersByTimeAsync(durationMs));
+    await settleRequests();
     return fetchServerStatus.mock.calls.length;
   }
 
-  /** Awaits the first request itself, because a `findBy` query would advance the fake clock. */
   async function renderSettledConsole() {
-    fetchServerStatus.mockClear();
     const app = await renderConsole(gameServer);
-    await act(() => Promise.allSettled(fetchServerStatus.mock.results.map(({ value }) => value)));
+    await settleRequests();
     return app;
   }
 
