@@ -3,7 +3,8 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
-import { englishMessages } from './messages';
+import type englishMessages from './en.json';
+import { MESSAGE_LOADERS } from './messages';
 import { FALLBACK_LANGUAGE, type Language } from '../constants/languages';
 
 declare module 'i18next' {
@@ -18,7 +19,10 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: FALLBACK_LANGUAGE,
     load: 'currentOnly',
-    resources: { [FALLBACK_LANGUAGE]: { translation: englishMessages } },
+    resources: {
+      [FALLBACK_LANGUAGE]: { translation: MESSAGE_LOADERS[FALLBACK_LANGUAGE]() },
+      [language]: { translation: MESSAGE_LOADERS[language]() },
+    },
     initAsync: false,
     // React Native renders text as text, so HTML escaping would only corrupt it.
     interpolation: { escapeValue: false },
