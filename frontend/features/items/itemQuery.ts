@@ -1,4 +1,4 @@
-import { getItemRarity, type ItemRarity } from './itemRarity';
+import { getItemRarity, type ItemRarity } from '../catalog/itemRarity';
 import type { ItemCategory } from '../../constants/game';
 import type { GameTexts } from '../../data/gameTexts';
 import { searchByName } from '../../data/nameSearch';

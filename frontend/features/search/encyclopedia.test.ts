@@ -9,15 +9,15 @@ import type { Item, Recipe } from '../../data/schema/item';
 import type { Structure, Technology } from '../../data/schema/technology';
 import { createI18n } from '../../locales/i18n';
 import { getDropSummary } from '../catalog/creatureLabels';
-import { getItemSummary, getQuantityLabel } from '../items/itemLabels';
+import { getItemSummary, getQuantityLabel } from '../catalog/itemLabels';
 import { findDropSources, findOffers, findRecipes } from '../items/itemSources';
 import { getMaterialTotals } from '../items/materialTotals';
 import {
   findProductsByIngredient,
   findProductsBySchematic,
   findProductsByWorkbench,
-} from '../items/products';
-import { getRewardSummary, getTechnologySummary } from '../technology/technologyLabels';
+} from '../catalog/products';
+import { getRewardSummary, getTechnologySummary } from '../catalog/technologyLabels';
 
 /** A text key, an id, an enum member, a template argument, a missing value or an empty label. */
 const RAW_TEXT = /^[a-z]+\.\w|_|::|[{}]|undefined|NaN|^$/;

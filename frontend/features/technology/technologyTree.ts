@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
-import { getRewards } from './technologyRewards';
+import { getRewards } from '../catalog/technologyRewards';
 import type { GameTexts } from '../../data/gameTexts';
 import { searchByName } from '../../data/nameSearch';
 import type { PackSource } from '../../data/packSource';

@@ -7,7 +7,7 @@ import { getRecord } from '../../../data/records';
 import type { Creature } from '../../../data/schema/creature';
 import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import { getDropSummary } from '../../catalog/creatureLabels';
-import ItemRow from '../../items/components/ItemRow';
+import ItemRow from '../../catalog/components/ItemRow';
 
 type Props = {
   creature: Creature;

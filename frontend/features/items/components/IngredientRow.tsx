@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import ItemRow from './ItemRow';
+import ItemRow from '../../catalog/components/ItemRow';
 import AppText from '../../../components/AppText';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import type { Ingredient } from '../../../data/schema/item';
-import { getQuantityLabel } from '../itemLabels';
+import { getQuantityLabel } from '../../catalog/itemLabels';
 
 type Props = {
   ingredient: Ingredient;

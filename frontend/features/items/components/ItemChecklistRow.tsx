@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ItemRow from './ItemRow';
+import ItemRow from '../../catalog/components/ItemRow';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import WrapRow from '../../../components/WrapRow';
@@ -9,8 +9,8 @@ import { useActivePack } from '../../../context/PackContext';
 import type { Item } from '../../../data/schema/item';
 import ProgressCheckbox from '../../progress/components/ProgressCheckbox';
 import { useIsDone } from '../../progress/progressStore';
-import { getRarityLabel } from '../itemLabels';
-import { getItemTone } from '../itemRarity';
+import { getRarityLabel } from '../../catalog/itemLabels';
+import { getItemTone } from '../../catalog/itemRarity';
 
 type Props = {
   item: Item;

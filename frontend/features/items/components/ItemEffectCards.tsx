@@ -8,7 +8,7 @@ import CreatureRow from '../../catalog/components/CreatureRow';
 import { getNumberLabel } from '../../catalog/creatureLabels';
 import EffectList from '../../skills/components/EffectList';
 import SkillRow from '../../skills/components/SkillRow';
-import { findGrantedSkill } from '../itemSkills';
+import { findGrantedSkill } from '../../catalog/itemSkills';
 
 type Props = {
   item: Item;

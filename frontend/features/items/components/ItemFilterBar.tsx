@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import TonedPortrait from './TonedPortrait';
+import TonedPortrait from '../../../components/TonedPortrait';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
 import FilterChip from '../../../components/FilterChip';
@@ -9,7 +9,7 @@ import IconWell from '../../../components/IconWell';
 import { ITEM_CATEGORIES } from '../../../constants/game';
 import { ITEM_CATEGORY_GLYPHS } from '../../../constants/glyphs/itemGlyphs';
 import { EMPTY_ITEM_FILTERS, type ItemFilters } from '../itemQuery';
-import { ITEM_RARITIES, RARITY_TONES } from '../itemRarity';
+import { ITEM_RARITIES, RARITY_TONES } from '../../catalog/itemRarity';
 
 const OPTION_ICON_SIZE = 36;
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import ItemIcon from './ItemIcon';
+import ItemIcon from '../../catalog/components/ItemIcon';
 import Badge from '../../../components/Badge';
 import DetailHero, { HERO_PORTRAIT_SIZE } from '../../../components/DetailHero';
 import { useActivePack } from '../../../context/PackContext';
 import type { Item } from '../../../data/schema/item';
-import { getRarityLabel } from '../itemLabels';
-import { getItemTone } from '../itemRarity';
+import { getRarityLabel } from '../../catalog/itemLabels';
+import { getItemTone } from '../../catalog/itemRarity';
 
 type Props = {
   item: Item;

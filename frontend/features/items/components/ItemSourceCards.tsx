@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import OfferCard from './OfferCard';
-import PreviewCard from './PreviewCard';
+import PreviewCard from '../../catalog/components/PreviewCard';
 import RecipeCards from './RecipeCards';
 import Notice from '../../../components/Notice';
 import { useActivePack } from '../../../context/PackContext';

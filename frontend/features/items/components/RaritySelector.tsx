@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import ItemIcon from './ItemIcon';
+import ItemIcon from '../../catalog/components/ItemIcon';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Item } from '../../../data/schema/item';
-import { getRarityLabel } from '../itemLabels';
-import { findRarityVariants } from '../itemRarity';
+import { getRarityLabel } from '../../catalog/itemLabels';
+import { findRarityVariants } from '../../catalog/itemRarity';
 
 type Props = {
   item: Item;

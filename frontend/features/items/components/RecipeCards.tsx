@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import MaterialCalculator from './MaterialCalculator';
-import PreviewCard from './PreviewCard';
-import StructureRow from './StructureRow';
+import PreviewCard from '../../catalog/components/PreviewCard';
+import StructureRow from '../../catalog/components/StructureRow';
 import UnlockCard from './UnlockCard';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';

@@ -8,10 +8,10 @@ import { useActivePack } from '../../../context/PackContext';
 import { findRecord } from '../../../data/records';
 import type { ScreenProps } from '../../../types/navigation';
 import MaterialCalculator from '../components/MaterialCalculator';
-import ProductsCard from '../components/ProductsCard';
-import StructureIcon, { STRUCTURE_TONE } from '../components/StructureIcon';
+import ProductsCard from '../../catalog/components/ProductsCard';
+import StructureIcon, { STRUCTURE_TONE } from '../../catalog/components/StructureIcon';
 import UnlockCard from '../components/UnlockCard';
-import { findProductsByWorkbench } from '../products';
+import { findProductsByWorkbench } from '../../catalog/products';
 
 export default function StructureDetailScreen({ route }: ScreenProps<'StructureDetail'>) {
   const { t } = useTranslation();

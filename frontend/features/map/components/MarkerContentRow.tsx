@@ -4,7 +4,7 @@ import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import { joinDetails } from '../../../utils/joinDetails';
 import CreatureRow from '../../catalog/components/CreatureRow';
-import ItemRow from '../../items/components/ItemRow';
+import ItemRow from '../../catalog/components/ItemRow';
 import type { ContentEntry } from '../markerContents';
 import { getLevelRangeLabel } from '../markerLabels';
 

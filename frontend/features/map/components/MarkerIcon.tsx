@@ -5,7 +5,7 @@ import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import type { Marker } from '../../../data/schema/map';
 import CreaturePortrait from '../../catalog/components/CreaturePortrait';
-import ItemIcon from '../../items/components/ItemIcon';
+import ItemIcon from '../../catalog/components/ItemIcon';
 import { findMarkerItem } from '../markers';
 
 type Props = {

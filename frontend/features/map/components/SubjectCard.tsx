@@ -5,7 +5,7 @@ import FloatingCard from './FloatingCard';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import EncounterRow from '../../catalog/components/EncounterRow';
-import ItemRow from '../../items/components/ItemRow';
+import ItemRow from '../../catalog/components/ItemRow';
 import { listSubjectMarkers, type MapSubject } from '../mapView';
 import { showSubject, useMapViewStore } from '../mapViewStore';
 

@@ -5,7 +5,7 @@ import { getRecord } from '../../../data/records';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import EncounterRow from '../../catalog/components/EncounterRow';
 import { getNumberLabel } from '../../catalog/creatureLabels';
-import ItemRow from '../../items/components/ItemRow';
+import ItemRow from '../../catalog/components/ItemRow';
 import type { MapSubject } from '../mapView';
 
 type Props = {

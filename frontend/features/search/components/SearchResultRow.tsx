@@ -7,10 +7,10 @@ import { joinDetails } from '../../../utils/joinDetails';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import EncounterRow from '../../catalog/components/EncounterRow';
 import { getNumberLabel } from '../../catalog/creatureLabels';
-import ItemRow from '../../items/components/ItemRow';
-import StructureRow from '../../items/components/StructureRow';
+import ItemRow from '../../catalog/components/ItemRow';
+import StructureRow from '../../catalog/components/StructureRow';
 import SkillRow from '../../skills/components/SkillRow';
-import TechnologyRow from '../../technology/components/TechnologyRow';
+import TechnologyRow from '../../catalog/components/TechnologyRow';
 import type { SearchKind } from '../globalSearch';
 
 type Props = {

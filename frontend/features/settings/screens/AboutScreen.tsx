@@ -8,7 +8,9 @@ import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 import ScrollContent from '../../../components/ScrollContent';
+import { PRIVACY_POLICY_URL } from '../../../config/links';
 import { SPACING } from '../../../constants/theme';
+import PrivacyCard from '../components/PrivacyCard';
 
 const CREDITS = [
   {
@@ -53,9 +55,7 @@ export default function AboutScreen() {
       <Card title={t('settings.about.noticeTitle')}>
         <AppText color="textMuted">{t('settings.about.notice')}</AppText>
       </Card>
-      <Card title={t('settings.about.privacyTitle')}>
-        <AppText color="textMuted">{t('settings.about.privacy')}</AppText>
-      </Card>
+      <PrivacyCard policyUrl={PRIVACY_POLICY_URL} />
       <Card title={t('settings.about.creditsTitle')}>
         {CREDITS.map(({ subject, name, license, url }) => (
           <ListRow

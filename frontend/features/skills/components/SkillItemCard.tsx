@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
 import { useActivePack } from '../../../context/PackContext';
 import type { Skill } from '../../../data/schema/skill';
-import ItemRow from '../../items/components/ItemRow';
-import { grantsSkill } from '../../items/itemSkills';
+import ItemRow from '../../catalog/components/ItemRow';
+import { grantsSkill } from '../../catalog/itemSkills';
 
 type Props = {
   skill: Skill;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import Badge from '../../../components/Badge';
-import { type Cost, getCostLabel, POINT_TONES } from '../technologyLabels';
+import { type Cost, getCostLabel, POINT_TONES } from '../../catalog/technologyLabels';
 
 type Props = Cost;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import TechnologyRow from './TechnologyRow';
+import TechnologyRow from '../../catalog/components/TechnologyRow';
 import Card from '../../../components/Card';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';

@@ -1,6 +1,6 @@
-import TechnologyRow from './TechnologyRow';
+import TechnologyRow from '../../catalog/components/TechnologyRow';
 import type { Technology } from '../../../data/schema/technology';
-import PreviewCard from '../../items/components/PreviewCard';
+import PreviewCard from '../../catalog/components/PreviewCard';
 
 type Props = {
   title: string;

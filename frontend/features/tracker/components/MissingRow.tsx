@@ -7,9 +7,9 @@ import { getResourceItemIds } from '../../../data/resources';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import EncounterRow from '../../catalog/components/EncounterRow';
 import { getNumberLabel } from '../../catalog/creatureLabels';
-import ItemRow from '../../items/components/ItemRow';
+import ItemRow from '../../catalog/components/ItemRow';
 import type { ProgressKind } from '../../progress/progress';
-import TechnologyRow from '../../technology/components/TechnologyRow';
+import TechnologyRow from '../../catalog/components/TechnologyRow';
 
 type Props = {
   kind: ProgressKind;

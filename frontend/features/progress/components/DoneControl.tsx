@@ -6,9 +6,9 @@ import Checkbox from '../../../components/Checkbox';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { useTheme } from '../../../context/ThemeContext';
-import type { TrackedRecord } from '../../progress/completion';
-import type { FlagKind } from '../../progress/progress';
-import { setDone, useIsDone } from '../../progress/progressStore';
+import type { TrackedRecord } from '../completion';
+import type { FlagKind } from '../progress';
+import { setDone, useIsDone } from '../progressStore';
 
 type Props = {
   kind: FlagKind;

@@ -1,4 +1,4 @@
-import TonedPortrait, { type PortraitAppearance } from './TonedPortrait';
+import TonedPortrait, { type PortraitAppearance } from '../../../components/TonedPortrait';
 import type { ToneName } from '../../../constants/theme';
 import type { Structure } from '../../../data/schema/technology';
 import { getStructureGlyph } from '../structureGlyph';

@@ -1,7 +1,7 @@
-import type { GlyphName } from '../../../assets/glyphs.generated';
-import Portrait from '../../../components/Portrait';
-import type { ToneName } from '../../../constants/theme';
-import { useTheme } from '../../../context/ThemeContext';
+import type { GlyphName } from '../assets/glyphs.generated';
+import Portrait from './Portrait';
+import type { ToneName } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
 
 export type PortraitAppearance = {
   size?: number;

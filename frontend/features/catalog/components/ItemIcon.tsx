@@ -1,4 +1,4 @@
-import TonedPortrait, { type PortraitAppearance } from './TonedPortrait';
+import TonedPortrait, { type PortraitAppearance } from '../../../components/TonedPortrait';
 import { useActivePack } from '../../../context/PackContext';
 import { getIconUris } from '../../../data/icons';
 import type { Item } from '../../../data/schema/item';

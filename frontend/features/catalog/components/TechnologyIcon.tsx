@@ -1,10 +1,10 @@
 import { FALLBACK_STRUCTURE_GLYPH } from '../../../constants/glyphs/structureGlyphs';
 import { useActivePack } from '../../../context/PackContext';
 import type { Technology } from '../../../data/schema/technology';
-import ItemIcon from '../../items/components/ItemIcon';
-import StructureIcon from '../../items/components/StructureIcon';
-import TonedPortrait, { type PortraitAppearance } from '../../items/components/TonedPortrait';
-import { isItem } from '../../items/products';
+import ItemIcon from './ItemIcon';
+import StructureIcon from './StructureIcon';
+import TonedPortrait, { type PortraitAppearance } from '../../../components/TonedPortrait';
+import { isItem } from '../products';
 import { POINT_TONES } from '../technologyLabels';
 import { getRewards } from '../technologyRewards';
 

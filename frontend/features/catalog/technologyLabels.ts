@@ -7,7 +7,7 @@ import type { GameTexts } from '../../data/gameTexts';
 import type { PackSource } from '../../data/packSource';
 import type { Technology } from '../../data/schema/technology';
 import { joinDetails } from '../../utils/joinDetails';
-import { isItem } from '../items/products';
+import { isItem } from './products';
 
 export type Cost = Pick<Technology, 'pointType' | 'cost'>;
 
