@@ -18,6 +18,8 @@ export type Species = {
   childByMother: (Species | undefined)[];
   /** Every pair that produces this species, special pairs first. */
   parentPairs: ParentPair[];
+  /** Whether it is a parent in a pair whose child depends on the genders. */
+  hasGenderedPair: boolean;
 };
 
 export type ParentPair = { parentA: Species; parentB: Species; special: boolean };
@@ -38,6 +40,7 @@ function createEmptyTable(creatures: readonly Creature[]): BreedingTable {
         creature,
         childByMother: new Array(length),
         parentPairs: [],
+        hasGenderedPair: false,
       };
     });
   const speciesById = new Map(species.map((entry) => [entry.id, entry]));
@@ -61,6 +64,10 @@ function addSpecialPair(
   }
   if (combo.parentBGender !== 'female') {
     parentB.childByMother[parentA.index] = child;
+  }
+  if (combo.parentAGender) {
+    parentA.hasGenderedPair = true;
+    parentB.hasGenderedPair = true;
   }
   if (!findPair(child, parentA, parentB)) {
     child.parentPairs.push({ parentA, parentB, special: true });
@@ -101,20 +108,19 @@ function addRankPairs({ species, speciesById }: BreedingTable): void {
   const childIds = listChildIdsByRank(species.map(({ creature }) => creature));
   const childByRank = childIds.map((childId) => speciesById.get(childId));
 
-  for (const parentA of species) {
-    const { index: indexA, childByMother: childrenOfA } = parentA;
+  species.forEach((parentA, indexA) => {
+    const childrenOfA = parentA.childByMother;
     const rankA = parentA.creature.breedRank;
-    for (const parentB of species.slice(indexA)) {
-      const { index: indexB, childByMother: childrenOfB } = parentB;
+    for (let indexB = indexA, parentB = species[indexB]; parentB; parentB = species[++indexB]) {
       // The shift is floor(sum / 2), without a function call for each of 45,000 pairs.
       const child = childByRank[(rankA + parentB.creature.breedRank + 1) >> 1];
-      if (child && !(childrenOfA[indexB] && childrenOfB[indexA])) {
+      if (child && !(childrenOfA[indexB] && parentB.childByMother[indexA])) {
         childrenOfA[indexB] ??= child;
-        childrenOfB[indexA] ??= child;
+        parentB.childByMother[indexA] ??= child;
         child.parentPairs.push({ parentA, parentB, special: false });
       }
     }
-  }
+  });
 }
 
 export function createBreedingTable(

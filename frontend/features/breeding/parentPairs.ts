@@ -1,5 +1,3 @@
-import { sortBy } from 'es-toolkit';
-
 import { type BreedingTable, createCombo, findParentPairs } from './breedingTable';
 import type { BreedCombo } from '../../data/schema/breedCombo';
 
@@ -38,6 +36,12 @@ export function getCatchCost(
   return BASE_CATCH_COST + (level ?? NEVER_WILD_LEVEL);
 }
 
+/** Lower tiers sort first. A pair that includes a child which the user lacks is of no help. */
+function getPairTier(pair: BreedCombo, ownedIds: ReadonlySet<string>): number {
+  const needsMissingChild = hasParent(pair, pair.child) && !ownedIds.has(pair.child);
+  return (pair.special ? 0 : 2) + Number(needsMissingChild);
+}
+
 /** Returns the pairs of `childId`: special ones, then owned ones, then the easiest to catch. */
 export function listRankedPairs(
   breedingTable: BreedingTable,
@@ -46,15 +50,15 @@ export function listRankedPairs(
 ): BreedCombo[] {
   const rankedPairs = findParentPairs(breedingTable, childId).map((pair) => ({
     pair,
-    isOrdinary: !pair.special,
-    needsMissingChild: hasParent(pair, pair.child) && !ownedIds.has(pair.child),
+    tier: getPairTier(pair, ownedIds),
     catchCost:
       getCatchCost(breedingTable, ownedIds, pair.parentA) +
       getCatchCost(breedingTable, ownedIds, pair.parentB),
   }));
-  return sortBy(rankedPairs, ['isOrdinary', 'needsMissingChild', 'catchCost']).map(
-    ({ pair }) => pair,
+  rankedPairs.sort(
+    (first, second) => first.tier - second.tier || first.catchCost - second.catchCost,
   );
+  return rankedPairs.map(({ pair }) => pair);
 }
 
 export function getPairKey({ parentA, parentB }: BreedCombo): string {

@@ -4,7 +4,6 @@ import ParentLink from './ParentLink';
 import SpecialBadge from './SpecialBadge';
 import Icon from '../../../components/Icon';
 import WrapRow from '../../../components/WrapRow';
-import { SPACING } from '../../../constants/theme';
 import type { BreedCombo } from '../../../data/schema/breedCombo';
 
 type Props = {
@@ -32,5 +31,5 @@ export default function ParentPairRow({ pair, isBadgeHidden }: Props) {
 
 const styles = StyleSheet.create({
   pair: { gap: 2 },
-  parents: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  parents: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

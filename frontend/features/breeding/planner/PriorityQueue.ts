@@ -1,39 +1,37 @@
-type Entry<Value> = { value: Value; priority: number };
-
 /** A binary min-heap. */
-export class PriorityQueue<Value> {
-  private readonly entries: Entry<Value>[] = [];
+export class PriorityQueue<Entry extends { priority: number }> {
+  private readonly entries: Entry[] = [];
 
   get size(): number {
     return this.entries.length;
   }
 
-  push(value: Value, priority: number): void {
+  push(entry: Entry): void {
     const { entries } = this;
     let index = entries.length;
     while (index > 0) {
       const parentIndex = (index - 1) >> 1;
       const parent = entries[parentIndex];
-      if (!parent || parent.priority <= priority) {
+      if (!parent || parent.priority <= entry.priority) {
         break;
       }
       entries[index] = parent;
       index = parentIndex;
     }
-    entries[index] = { value, priority };
+    entries[index] = entry;
   }
 
-  /** Removes and returns the value with the lowest priority. */
-  pop(): Value | undefined {
+  /** Removes and returns the entry with the lowest priority. */
+  pop(): Entry | undefined {
     const firstEntry = this.entries[0];
     const lastEntry = this.entries.pop();
     if (lastEntry && lastEntry !== firstEntry) {
       this.replaceRoot(lastEntry);
     }
-    return firstEntry?.value;
+    return firstEntry;
   }
 
-  private replaceRoot(entry: Entry<Value>): void {
+  private replaceRoot(entry: Entry): void {
     const { entries } = this;
     let index = 0;
     while (true) {

@@ -39,11 +39,6 @@ export type PassiveOption = { maxExtraCount: number; eggCount: number; extras: E
 /** One set of IV traits to require of the kept child, and the factor by which it adds eggs. */
 export type IvOption = { traits: TraitMask; eggFactor: number };
 
-/** Flattens a species or another bucket, a trait mask and a dilution into one array index. */
-export function getStateIndex(bucketIndex: number, traits: TraitMask, dilution: number): number {
-  return (bucketIndex * TRAIT_MASK_COUNT + traits) * (MAX_DILUTION + 1) + dilution;
-}
-
 /** Caches the costs of one breeding step for the search. They do not depend on species. */
 export class StepCosts {
   /** The cost of the last step with perfect parents. No plan ends with a cheaper one. */

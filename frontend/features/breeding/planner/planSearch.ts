@@ -1,16 +1,23 @@
-import { difference, uniq } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 
-import { getBeamWidths } from './Beam';
 import { BeamSearch } from './BeamSearch';
-import type { OwnedCandidate } from './candidate';
+import type { BredCandidate, OwnedCandidate } from './candidate';
 import type { PassiveRules } from './inheritance';
+import { createOwnedCandidate, selectBestOwned } from './ownedCandidates';
 import type { Goal, PlanStep } from './plan';
 import { listPlanSteps } from './planSteps';
+import {
+  collectAncestors,
+  createRouteMap,
+  getTargetDistance,
+  listRouteSpecies,
+  type RouteMap,
+} from './routeMap';
+import { clusterSpecies, groupSpeciesByDistance, listScarceSpecies } from './speciesClusters';
 import { StepCosts } from './StepCosts';
-import { getTargetDistances } from './targetDistances';
-import { getGoalTraits, getTraits } from './traits';
+import { countTraits, getGoalTraits } from './traits';
 import type { Individual } from '../../roster/individual';
-import type { BreedingTable } from '../breedingTable';
+import type { BreedingTable, Species } from '../breedingTable';
 import type { IncrementalSearch } from '../incrementalSearch';
 
 export type PlanRequest = {
@@ -29,64 +36,105 @@ export type PlanResult =
   | { kind: 'noParents' }
   | { kind: 'unreachable' };
 
-/** Returns the roster as candidates, fewest extra passives first. */
-function listOwnedCandidates(
-  { breedingTable, roster, goal }: PlanRequest,
+/** The widths are clusters for each distance from the target. */
+type Resolution = { bredWidth: number; ownedWidth: number; dilutionStep: number };
+
+const FINEST_RESOLUTION: Resolution = { bredWidth: 96, ownedWidth: Infinity, dilutionStep: 1 };
+
+/** Each trait doubles the number of candidates, so a larger goal is searched more coarsely. */
+const RESOLUTION_BY_TRAIT_COUNT: Record<number, Resolution> = {
+  3: { bredWidth: 40, ownedWidth: Infinity, dilutionStep: 2 },
+  4: { bredWidth: 28, ownedWidth: Infinity, dilutionStep: 2 },
+  5: { bredWidth: 16, ownedWidth: 32, dilutionStep: 4 },
+  6: { bredWidth: 6, ownedWidth: 12, dilutionStep: 4 },
+  7: { bredWidth: 3, ownedWidth: 4, dilutionStep: 4 },
+};
+
+function listCarriers(owned: readonly OwnedCandidate[], passiveId: string): OwnedCandidate[] {
+  return owned.filter(({ individual }) => individual.passiveIds.includes(passiveId));
+}
+
+/** Returns the species on the shortest route from any of `carriers`: none if there is no route. */
+function listCarrierRoute(routeMap: RouteMap, carriers: readonly OwnedCandidate[]): Species[] {
+  const getDistance = ({ species }: OwnedCandidate): number => getTargetDistance(routeMap, species);
+  const nearest = minBy(carriers, getDistance);
+  return nearest && getDistance(nearest) < Infinity
+    ? listRouteSpecies(routeMap, nearest.species)
+    : [];
+}
+
+function* searchFinalChild(
+  target: Species,
+  goal: Goal,
+  owned: readonly OwnedCandidate[],
   stepCosts: StepCosts,
-): OwnedCandidate[] {
-  const candidates = roster.flatMap((individual): OwnedCandidate[] => {
-    const species = breedingTable.speciesById.get(individual.creatureId);
-    if (!species) {
-      return [];
-    }
-    const extraPassiveIds = difference(uniq(individual.passiveIds), goal.passiveIds);
-    return [
-      {
-        kind: 'owned',
-        species,
-        traits: getTraits(goal, individual),
-        extras: stepCosts.getExactClass(extraPassiveIds.length),
-        eggCount: 0,
-        maleEggCount: individual.gender === 'male' ? 0 : Infinity,
-        femaleEggCount: individual.gender === 'female' ? 0 : Infinity,
-        individual,
-        extraPassiveIds,
-      },
-    ];
-  });
-  return candidates.sort((first, second) => first.extras.dilution - second.extras.dilution);
+): IncrementalSearch<BredCandidate | undefined> {
+  const routeMap = createRouteMap(owned, target);
+  const carrierRoutes = goal.passiveIds.map((id) =>
+    listCarrierRoute(routeMap, listCarriers(owned, id)),
+  );
+  if (carrierRoutes.some((route) => route.length === 0)) {
+    return undefined;
+  }
+  const goalTraits = getGoalTraits(goal);
+  const { bredWidth, ownedWidth, dilutionStep } =
+    RESOLUTION_BY_TRAIT_COUNT[countTraits(goalTraits)] ?? FINEST_RESOLUTION;
+
+  function* runSearch(
+    essentialSpecies: readonly Species[],
+    options: { allowsOverlap: boolean },
+  ): IncrementalSearch<BredCandidate | undefined> {
+    yield 0;
+    const groups = groupSpeciesByDistance(routeMap, collectAncestors(routeMap, essentialSpecies));
+    const clusters = clusterSpecies(groups, bredWidth);
+    const search = new BeamSearch({
+      target,
+      goalTraits,
+      clusters,
+      dilutionStep,
+      stepCosts,
+      ...options,
+    });
+    return yield* search.findBestChild(selectBestOwned(owned, clusterSpecies(groups, ownedWidth)));
+  }
+
+  const scarceSpecies = listScarceSpecies(target);
+  const finalChild = yield* runSearch(scarceSpecies, { allowsOverlap: false });
+  // The shortcuts can lose every route. The slower second search preserves one for each passive.
+  return (
+    finalChild ??
+    (yield* runSearch([...scarceSpecies, ...carrierRoutes.flat()], { allowsOverlap: true }))
+  );
 }
 
 /** Searches for the route from the roster to the target and goal with the fewest expected eggs. */
 export function* searchPlan(request: PlanRequest): IncrementalSearch<PlanResult> {
-  const { breedingTable, rules, targetId, goal } = request;
+  const { breedingTable, rules, roster, targetId, goal } = request;
   const target = breedingTable.speciesById.get(targetId);
-  if (!target) {
-    return { kind: 'unreachable' };
-  }
-  const stepCosts = new StepCosts(rules, goal);
   const goalTraits = getGoalTraits(goal);
-  const owned = listOwnedCandidates(request, stepCosts);
+  const stepCosts = new StepCosts(rules, goal);
+
+  const owned: OwnedCandidate[] = [];
+  for (const individual of roster) {
+    const species = breedingTable.speciesById.get(individual.creatureId);
+    if (species) {
+      owned.push(createOwnedCandidate(individual, species, goal, stepCosts));
+    }
+    yield 0;
+  }
 
   const match = owned.find(({ species, traits }) => species === target && traits === goalTraits);
   if (match) {
     return { kind: 'alreadyOwned', individual: match.individual };
   }
-  if (target.parentPairs.length === 0) {
+  if (!target || target.parentPairs.length === 0) {
     return { kind: 'noParents' };
   }
-  const ownedPassiveIds = owned.flatMap(({ individual }) => individual.passiveIds);
-  const missingPassiveIds = difference(goal.passiveIds, ownedPassiveIds);
+  const missingPassiveIds = goal.passiveIds.filter((id) => listCarriers(owned, id).length === 0);
   if (missingPassiveIds.length > 0) {
     return { kind: 'missingPassives', passiveIds: missingPassiveIds };
   }
-  yield 0;
-
-  const ownedSpecies = owned.map(({ species }) => species);
-  const distances = getTargetDistances(breedingTable, ownedSpecies, target);
-  const beamWidths = getBeamWidths(goalTraits);
-  const search = new BeamSearch({ target, goalTraits, distances, stepCosts, beamWidths });
-  const finalChild = yield* search.findBestChild(owned);
+  const finalChild = yield* searchFinalChild(target, goal, owned, stepCosts);
   return finalChild
     ? { kind: 'plan', steps: listPlanSteps(rules, goal, finalChild) }
     : { kind: 'unreachable' };

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { getIvProbability } from './inheritance';
 import type { Goal } from './plan';
 import { type Individual, IV_STATS, type Ivs, MAX_PASSIVE_COUNT } from '../../roster/individual';
@@ -14,8 +16,12 @@ export const IV_TRAITS: TraitMask = TRAIT_MASK_COUNT - 1 - PASSIVE_TRAITS;
 
 const IV_BITS = IV_STATS.map((stat, index) => ({ stat, bit: 1 << (MAX_PASSIVE_COUNT + index) }));
 
+const BIT_COUNTS = range(TRAIT_MASK_COUNT).map(
+  (mask) => mask.toString(2).replaceAll('0', '').length,
+);
+
 export function countTraits(traits: TraitMask): number {
-  return traits === 0 ? 0 : (traits & 1) + countTraits(traits >> 1);
+  return BIT_COUNTS[traits] ?? 0;
 }
 
 /** An unknown IV does not meet a minimum. */
