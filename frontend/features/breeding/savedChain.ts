@@ -7,7 +7,7 @@ import type { BreedCombo } from '../../data/schema/breedCombo';
 
 export const MAX_NOTE_LENGTH = 500;
 /** Keeps the stored chains under `MAX_STORED_VALUE_BYTES`. */
-export const MAX_SAVED_CHAIN_COUNT = 200;
+export const MAX_SAVED_CHAIN_COUNT = 100;
 
 const chainStepSchema = planStepSchema.pick({ parentA: true, parentB: true, child: true });
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import ChildCard from './ChildCard';
-import SpeciesSelector from '../../roster/components/SpeciesSelector';
 import EmptyState from '../../../components/EmptyState';
 import Notice from '../../../components/Notice';
 import ScrollContent from '../../../components/ScrollContent';
+import SpeciesSelector from '../../roster/components/SpeciesSelector';
 import { useBreedingStore } from '../breedingStore';
 import { findChildren } from '../breedingTable';
 import { useBreedingTable, useSpecies } from '../hooks/useBreedingTable';

@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { joinDetails } from '../../../utils/joinDetails';
 import CreaturePortrait from '../../catalog/components/CreaturePortrait';
 import { useIsDone } from '../../progress/progressStore';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 type Props = {
   speciesId: string;
@@ -22,6 +23,8 @@ export default function ParentLink({ speciesId, gender }: Props) {
   const { pack, texts } = useActivePack();
   const navigation = useAppNavigation();
   const isCaught = useIsDone('creature', speciesId);
+  const isStacked = useIsNarrowScreen();
+  const align = isStacked ? 'center' : undefined;
   const species = getRecord(pack, 'creatures', speciesId);
   const caption = joinDetails(
     gender && t(`catalog.genders.${gender}`),
@@ -31,13 +34,15 @@ export default function ParentLink({ speciesId, gender }: Props) {
   return (
     <Touchable
       onPress={() => navigation.push('CreatureDetail', { creatureId: speciesId })}
-      style={styles.link}
+      style={[styles.link, !isStacked && styles.row]}
     >
       <CreaturePortrait creature={species} size={36} />
       <View style={styles.labels}>
-        <AppText variant="smallBold">{texts.getName(species)}</AppText>
+        <AppText variant="smallBold" align={align}>
+          {texts.getName(species)}
+        </AppText>
         {caption !== '' && (
-          <AppText variant="caption" color={isCaught ? 'success' : 'textMuted'}>
+          <AppText variant="caption" align={align} color={isCaught ? 'success' : 'textMuted'}>
             {caption}
           </AppText>
         )}
@@ -47,12 +52,7 @@ export default function ParentLink({ speciesId, gender }: Props) {
 }
 
 const styles = StyleSheet.create({
-  link: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: MIN_TOUCH_SIZE,
-  },
-  labels: { flex: 1 },
+  link: { flex: 1, alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  labels: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -44,7 +44,7 @@ const FINEST_RESOLUTION: Resolution = { bredWidth: 96, ownedWidth: Infinity, dil
 /** Each trait doubles the number of candidates, so a larger goal is searched more coarsely. */
 const RESOLUTION_BY_TRAIT_COUNT: Record<number, Resolution> = {
   3: { bredWidth: 40, ownedWidth: Infinity, dilutionStep: 2 },
-  4: { bredWidth: 28, ownedWidth: Infinity, dilutionStep: 2 },
+  4: { bredWidth: 24, ownedWidth: Infinity, dilutionStep: 2 },
   5: { bredWidth: 16, ownedWidth: 32, dilutionStep: 4 },
   6: { bredWidth: 6, ownedWidth: 12, dilutionStep: 4 },
   7: { bredWidth: 3, ownedWidth: 4, dilutionStep: 4 },

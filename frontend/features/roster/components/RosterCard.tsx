@@ -12,8 +12,8 @@ import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
 import TextLink from '../../../components/TextLink';
 import WrapRow from '../../../components/WrapRow';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Creature } from '../../../data/schema/creature';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRosterStore } from '../rosterStore';
 
 const MAX_VISIBLE_COUNT = 5;

@@ -6,12 +6,12 @@ import ScrollContent from '../../../../components/ScrollContent';
 import WrapRow from '../../../../components/WrapRow';
 import type { Creature } from '../../../../data/schema/creature';
 import PassiveSelector from '../../../roster/components/PassiveSelector';
+import SpeciesSelector from '../../../roster/components/SpeciesSelector';
 import { updateGoal, useBreedingStore } from '../../breedingStore';
 import { isGoalEmpty } from '../../planner/plan';
 import CaughtOnlyChip from '../CaughtOnlyChip';
 import MinIvSelector from '../plan/MinIvSelector';
 import PlanSearch from '../plan/PlanSearch';
-import SpeciesSelector from '../../../roster/components/SpeciesSelector';
 
 type Props = {
   target: Creature | undefined;

@@ -26,7 +26,7 @@ type Props = {
 export default function NoChainState({ target, ownedIds, isCaughtOnly }: Props) {
   const { t } = useTranslation();
   const { texts } = useActivePack();
-  const reason = useCaughtIds().size === 0 ? 'nothingCaught' : 'tooLong';
+  const reason = useCaughtIds().size === 0 && isCaughtOnly ? 'nothingCaught' : 'tooLong';
   const restriction = findRestriction(useBreedingTable(), target.id);
 
   if (restriction) {

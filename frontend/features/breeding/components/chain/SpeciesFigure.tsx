@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import CreaturePortrait from '../../../catalog/components/CreaturePortrait';
 import GenderBadge from '../../../roster/components/GenderBadge';
 import { useSpecies } from '../../hooks/useBreedingTable';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 const PORTRAIT_SIZE = 56;
 
@@ -26,6 +27,7 @@ export default function SpeciesFigure({ speciesId, caption, isOwned, gender }: S
   const { texts } = useActivePack();
   const navigation = useAppNavigation();
   const species = useSpecies(speciesId);
+  const nameVariant = useIsNarrowScreen() ? 'captionBold' : 'smallBold';
 
   if (!species) {
     return (
@@ -40,7 +42,7 @@ export default function SpeciesFigure({ speciesId, caption, isOwned, gender }: S
       style={styles.figure}
     >
       <CreaturePortrait creature={species} size={PORTRAIT_SIZE} />
-      <AppText variant="smallBold" align="center" style={styles.name}>
+      <AppText variant={nameVariant} align="center" style={styles.name}>
         {texts.getName(species)}
       </AppText>
       {caption !== undefined && (

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import OpenRosterButton from './OpenRosterButton';
 import PlanOutcome from './PlanOutcome';
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
@@ -15,7 +16,6 @@ import { useBreedingTable } from '../../hooks/useBreedingTable';
 import { useIncrementalSearch } from '../../hooks/useIncrementalSearch';
 import type { Goal } from '../../planner/plan';
 import { searchPlan } from '../../planner/planSearch';
-import OpenRosterButton from './OpenRosterButton';
 
 type Props = {
   target: Creature;
