@@ -1,7 +1,8 @@
-import { createSkillIndex, EMPTY_SKILL_QUERY, querySkills, type SkillQuery } from './skillQuery';
+import { EMPTY_SKILL_QUERY, getSkillIndex, querySkills, type SkillQuery } from './skillQuery';
 import { createWordingContext } from '../../test/wordingContext';
 
-const skillIndex = createSkillIndex(createWordingContext());
+const context = createWordingContext();
+const skillIndex = getSkillIndex(context);
 
 function queryNames(fields: Partial<SkillQuery>) {
   return querySkills(skillIndex, { ...EMPTY_SKILL_QUERY, ...fields }).map(skillIndex.texts.getName);
@@ -51,4 +52,12 @@ it('sorts active skills by descending power', () => {
     'Fire Ball',
     'Acid Rain',
   ]);
+});
+
+it('reuses the index for the same pack and language', () => {
+  expect(getSkillIndex({ ...context })).toBe(skillIndex);
+});
+
+it('builds a new index for another language', () => {
+  expect(getSkillIndex(createWordingContext('de')).texts.language).toBe('de');
 });

@@ -77,6 +77,15 @@ export function createSkillIndex(context: WordingContext): SkillIndex {
   };
 }
 
+const skillIndexByTexts = new WeakMap<GameTexts, SkillIndex>();
+
+/** Caches the index by `context.texts`, which is replaced when the pack or language changes. */
+export function getSkillIndex(context: WordingContext): SkillIndex {
+  const skillIndex = skillIndexByTexts.get(context.texts) ?? createSkillIndex(context);
+  skillIndexByTexts.set(context.texts, skillIndex);
+  return skillIndex;
+}
+
 /** A skill also counts for an element that one of its effects boosts or resists. */
 function involvesElement(skill: Skill, element: ElementType): boolean {
   const elementKey = getElementNameKey(element);

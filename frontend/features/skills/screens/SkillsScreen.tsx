@@ -5,12 +5,11 @@ import VirtualList from '../../../components/VirtualList';
 import SkillListRow from '../components/SkillListRow';
 import SkillsToolbar from '../components/SkillsToolbar';
 import { useWordingContext } from '../hooks/useWordingContext';
-import { createSkillIndex, EMPTY_SKILL_QUERY, querySkills } from '../skillQuery';
+import { EMPTY_SKILL_QUERY, getSkillIndex, querySkills } from '../skillQuery';
 
 export default function SkillsScreen() {
-  const context = useWordingContext();
+  const skillIndex = getSkillIndex(useWordingContext());
   const [query, setQuery] = useState(EMPTY_SKILL_QUERY);
-  const skillIndex = useMemo(() => createSkillIndex(context), [context]);
   const skills = useMemo(() => querySkills(skillIndex, query), [skillIndex, query]);
 
   return (
