@@ -41,6 +41,8 @@ export function listEncountersOfBoss(pack: PackSource, { id }: Creature): Encoun
 }
 
 /** A tower boss has a second form for hard mode, with the same name. */
-export function isHardModeForm(pack: PackSource, { id }: Creature): boolean {
-  return pack.getTable('encounters').some(({ hardMode }) => hardMode?.bossCreatureId === id);
+export function isHardModeForm(pack: PackSource, { id, isBoss }: Creature): boolean {
+  return (
+    isBoss && pack.getTable('encounters').some(({ hardMode }) => hardMode?.bossCreatureId === id)
+  );
 }

@@ -5,8 +5,9 @@ import DetailHero, { HERO_PORTRAIT_SIZE } from '../../../components/DetailHero';
 import { ELEMENT_GLYPHS } from '../../../constants/glyphs/commonGlyphs';
 import { useActivePack } from '../../../context/PackContext';
 import type { Creature } from '../../../data/schema/creature';
+import { joinDetails } from '../../../utils/joinDetails';
 import CreaturePortrait from '../../catalog/components/CreaturePortrait';
-import { getNumberLabel } from '../../catalog/creatureLabels';
+import { getFormLabel, getNumberLabel } from '../../catalog/creatureLabels';
 
 type Props = {
   creature: Creature;
@@ -14,13 +15,16 @@ type Props = {
 
 export default function CreatureHero({ creature }: Props) {
   const { t } = useTranslation();
-  const { texts } = useActivePack();
+  const { pack, texts } = useActivePack();
 
   return (
     <DetailHero
       tone={creature.elements[0] ?? 'Normal'}
       portrait={<CreaturePortrait creature={creature} size={HERO_PORTRAIT_SIZE} isOnElementColor />}
-      overline={getNumberLabel(t, creature)}
+      overline={joinDetails(
+        getNumberLabel(t, creature),
+        creature.isBoss && getFormLabel(t, pack, creature),
+      )}
       title={texts.getName(creature)}
     >
       {creature.elements.map((element) => (

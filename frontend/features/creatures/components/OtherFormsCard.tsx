@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
 import { useActivePack } from '../../../context/PackContext';
 import type { Creature } from '../../../data/schema/creature';
-import { joinDetails } from '../../../utils/joinDetails';
 import CreatureRow from '../../catalog/components/CreatureRow';
-import { getCreatureForm, isHardModeForm, listOtherForms } from '../../catalog/creatureFamily';
+import { listOtherForms } from '../../catalog/creatureFamily';
+import { getFormLabel } from '../../catalog/creatureLabels';
 
 type Props = {
   creature: Creature;
@@ -23,14 +23,7 @@ export default function OtherFormsCard({ creature }: Props) {
   return (
     <Card title={t('creatures.otherForms')}>
       {otherForms.map((form) => (
-        <CreatureRow
-          key={form.id}
-          creature={form}
-          subtitle={joinDetails(
-            t(`creatures.forms.${getCreatureForm(form)}`),
-            isHardModeForm(pack, form) && t('creatures.hardMode'),
-          )}
-        />
+        <CreatureRow key={form.id} creature={form} subtitle={getFormLabel(t, pack, form)} />
       ))}
     </Card>
   );

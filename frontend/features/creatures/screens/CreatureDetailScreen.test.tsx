@@ -48,6 +48,15 @@ it('records a beaten boss form under its encounter id', async () => {
   expect(useProgressStore.getState().boss['tower:GrassBoss']).toMatchObject({ done: true });
 });
 
+it.each([
+  ['GYM_ElecPanda', 'Tower boss · Lv. 10'],
+  ['GYM_ElecPanda_2', 'Tower boss · Lv. 72'],
+])('gives the level at which %s is fought', async (creatureId, expectedSummary) => {
+  await renderApp(`creatures/${creatureId}`);
+
+  expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+});
+
 it('has no catch stepper for a boss form', async () => {
   await renderApp('creatures/GYM_ElecPanda');
 

@@ -8,8 +8,9 @@ import { useActivePack } from '../../../context/PackContext';
 import { getResourceItemIds } from '../../../data/resources';
 import type { Item } from '../../../data/schema/item';
 import { useNumberFormat } from '../../../hooks/useNumberFormat';
+import { joinDetails } from '../../../utils/joinDetails';
 import CreatureRow from '../../catalog/components/CreatureRow';
-import { getDropSummary, getNumberLabel } from '../../catalog/creatureLabels';
+import { findFormQualifier, getDropSummary, getNumberLabel } from '../../catalog/creatureLabels';
 import { findDropSources, findOffers, findRanchProducers, findRecipes } from '../itemSources';
 
 type Props = {
@@ -46,7 +47,7 @@ export default function ItemSourceCards({ item }: Props) {
         renderRow={({ record, drop }) => (
           <CreatureRow
             creature={record}
-            subtitle={getDropSummary(t, drop)}
+            subtitle={joinDetails(getDropSummary(t, drop), findFormQualifier(t, pack, record))}
             value={formatPercent(drop.rate)}
           />
         )}

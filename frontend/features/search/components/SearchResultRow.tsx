@@ -6,7 +6,7 @@ import { getRecord } from '../../../data/records';
 import { joinDetails } from '../../../utils/joinDetails';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import EncounterRow from '../../catalog/components/EncounterRow';
-import { getNumberLabel } from '../../catalog/creatureLabels';
+import { getFormLabel, getNumberLabel } from '../../catalog/creatureLabels';
 import ItemRow from '../../catalog/components/ItemRow';
 import StructureRow from '../../catalog/components/StructureRow';
 import SkillRow from '../../skills/components/SkillRow';
@@ -26,7 +26,9 @@ function SearchResultRow({ kind, recordId }: Props) {
     case 'creatures': {
       const creature = getRecord(pack, kind, recordId);
       const elementNames = creature.elements.map(texts.getElementName);
-      const subtitle = joinDetails(getNumberLabel(t, creature), ...elementNames);
+      const subtitle = creature.isBoss
+        ? getFormLabel(t, pack, creature)
+        : joinDetails(getNumberLabel(t, creature), ...elementNames);
       return <CreatureRow variant="card" creature={creature} subtitle={subtitle} />;
     }
     case 'items':

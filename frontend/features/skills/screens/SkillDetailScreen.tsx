@@ -7,7 +7,7 @@ import { useActivePack } from '../../../context/PackContext';
 import { findRecord } from '../../../data/records';
 import type { ScreenProps } from '../../../types/navigation';
 import CreatureRow from '../../catalog/components/CreatureRow';
-import { getNumberLabel } from '../../catalog/creatureLabels';
+import { getFormLabel, getNumberLabel } from '../../catalog/creatureLabels';
 import SkillOverview from '../components/SkillOverview';
 import { listSkillHolders } from '../skillHolders';
 
@@ -30,7 +30,7 @@ export default function SkillDetailScreen({ route }: ScreenProps<'SkillDetail'>)
         <CreatureRow
           creature={creature}
           variant="card"
-          subtitle={getNumberLabel(t, creature)}
+          subtitle={creature.isBoss ? getFormLabel(t, pack, creature) : getNumberLabel(t, creature)}
           value={level !== undefined && <Badge label={t('common.level', { level })} />}
         />
       )}
