@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { orderBy, partition } from 'es-toolkit';
 
 import type { ElementType, StatName, WorkType } from '../../constants/game';
 import type { GameTexts } from '../../data/gameTexts';
@@ -53,18 +53,6 @@ function matchesFilters(
   );
 }
 
-/** Returns the figure that `sort` orders by, or undefined for number and name order. */
-export function getSortValue(creature: Creature, sort: IndexSort): number | undefined {
-  switch (sort.kind) {
-    case 'stat':
-      return creature.stats[sort.statName];
-    case 'work':
-      return creature.work[sort.workType] ?? 0;
-    default:
-      return undefined;
-  }
-}
-
 /** `creatures` is in number order, which also breaks ties. */
 export function sortCreatures(
   creatures: readonly Creature[],
@@ -76,10 +64,10 @@ export function sortCreatures(
       return creatures;
     case 'name':
       return sortByName(creatures, texts);
-    default:
-      return [...creatures].sort(
-        (first, second) => (getSortValue(second, sort) ?? 0) - (getSortValue(first, sort) ?? 0),
-      );
+    case 'stat':
+      return orderBy(creatures, [({ stats }) => stats[sort.statName]], ['desc']);
+    case 'work':
+      return orderBy(creatures, [({ work }) => work[sort.workType] ?? 0], ['desc']);
   }
 }
 

@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { create } from 'zustand';
 
 import { EMPTY_FILTERS, type IndexFilters, type IndexSort } from './indexQuery';
@@ -18,6 +19,17 @@ export const useIndexStore = create<IndexState>(() => ({
 
 export function updateIndexFilters(changes: Partial<IndexFilters>): void {
   useIndexStore.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));
+}
+
+/** A work sort also sets the work filter, until another sort replaces it. */
+export function setIndexSort(sort: IndexSort): void {
+  const { sort: previousSort, filters } = useIndexStore.getState();
+  if (sort.kind === 'work') {
+    updateIndexFilters({ workTypes: [sort.workType] });
+  } else if (previousSort.kind === 'work') {
+    updateIndexFilters({ workTypes: without(filters.workTypes, previousSort.workType) });
+  }
+  useIndexStore.setState({ sort });
 }
 
 export function clearIndexFilters(): void {

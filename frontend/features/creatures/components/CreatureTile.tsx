@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
@@ -14,15 +13,13 @@ import CreaturePortrait from '../../catalog/components/CreaturePortrait';
 import ElementBadge from '../../catalog/components/ElementBadge';
 import CaughtCheckbox from '../../catches/components/CaughtCheckbox';
 import { useIsDone } from '../../progress/progressStore';
-import { getSortValue, type IndexSort } from '../indexQuery';
+import TileCaptions from './TileCaptions';
 
 type Props = {
   creature: Creature;
-  sort: IndexSort;
 };
 
-function CreatureTile({ creature, sort }: Props) {
-  const { t } = useTranslation();
+function CreatureTile({ creature }: Props) {
   const { colors } = useTheme();
   const { texts } = useActivePack();
   const navigation = useAppNavigation();
@@ -37,7 +34,12 @@ function CreatureTile({ creature, sort }: Props) {
         onPress={() => navigation.navigate('CreatureDetail', { creatureId: creature.id })}
         style={[styles.tile, surfaceColors]}
       >
-        <AppText variant="captionBold" color="textMuted" style={styles.number}>
+        <AppText
+          variant="captionBold"
+          color="textMuted"
+          maxFontSizeMultiplier={1.3}
+          style={styles.number}
+        >
           {formatCreatureNumber(creature)}
         </AppText>
         <CreaturePortrait creature={creature} size={68} />
@@ -45,17 +47,7 @@ function CreatureTile({ creature, sort }: Props) {
           <AppText variant="smallBold" align="center">
             {texts.getName(creature)}
           </AppText>
-          {(sort.kind === 'stat' || sort.kind === 'work') && (
-            <AppText variant="caption" color="textMuted" align="center">
-              {t('common.labelWithCount', {
-                label:
-                  sort.kind === 'stat'
-                    ? t(`catalog.stats.${sort.statName}`)
-                    : texts.getWorkName(sort.workType),
-                total: getSortValue(creature, sort),
-              })}
-            </AppText>
-          )}
+          <TileCaptions creature={creature} />
         </View>
         <View style={styles.elements}>
           {creature.elements.map((element) => (

@@ -8,7 +8,7 @@ import WrapRow from '../../../components/WrapRow';
 import { STAT_NAMES, WORK_TYPES } from '../../../constants/game';
 import { useActivePack } from '../../../context/PackContext';
 import type { IndexSort } from '../indexQuery';
-import { useIndexStore } from '../indexStore';
+import { setIndexSort, useIndexStore } from '../indexStore';
 
 type Props = {
   onClose: () => void;
@@ -20,7 +20,7 @@ export default function IndexSortSheet({ onClose }: Props) {
   const selectedSort = useIndexStore((state) => state.sort);
 
   function selectSort(sort: IndexSort) {
-    useIndexStore.setState({ sort });
+    setIndexSort(sort);
     onClose();
   }
 

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import * as species from '../../../data/species';
 import { renderApp } from '../../../test/renderApp';
 import { setCatchCount } from '../../progress/progressStore';
+import { setIndexSort, updateIndexFilters } from '../indexStore';
 
 it('narrows the grid to the creatures that match the search', async () => {
   const { user } = await renderApp();
@@ -58,4 +59,34 @@ it('hides caught creatures when "Not caught" is on', async () => {
   await user.press(screen.getByRole('checkbox', { name: 'Not caught' }));
 
   expect(screen.queryByText('Lamball')).not.toBeOnTheScreen();
+});
+
+it('omits creatures without the work type that it is sorted by', async () => {
+  const { user } = await renderApp();
+  await user.paste(screen.getByRole('searchbox'), 'fuack');
+
+  await user.press(screen.getByRole('button', { name: 'Sort by' }));
+  await user.press(screen.getByRole('radio', { name: 'Kindling' }));
+
+  expect(screen.getByText('Fuack Ignis')).toBeOnTheScreen();
+  expect(screen.queryByText('Fuack')).not.toBeOnTheScreen();
+});
+
+it('lists every creature again when another sort replaces a work sort', async () => {
+  setIndexSort({ kind: 'work', workType: 'EmitFlame' });
+  const { user } = await renderApp();
+
+  await user.press(screen.getByRole('button', { name: 'Sort by' }));
+  await user.press(screen.getByRole('radio', { name: 'Number' }));
+
+  expect(screen.getByText('Lamball')).toBeOnTheScreen();
+});
+
+it('shows the level of a filtered work type on the tiles', async () => {
+  updateIndexFilters({ workTypes: ['Transport'], forms: ['base'] });
+  const { user } = await renderApp();
+
+  await user.paste(screen.getByRole('searchbox'), 'anubis');
+
+  expect(screen.getByText('Transporting · 4')).toBeOnTheScreen();
 });

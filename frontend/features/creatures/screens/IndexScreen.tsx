@@ -32,7 +32,7 @@ export default function IndexScreen() {
         numColumns={columnCount}
         scrollResetKey={indexState}
         keyExtractor={(creature) => creature.id}
-        renderItem={({ item }) => <CreatureTile creature={item} sort={indexState.sort} />}
+        renderItem={({ item }) => <CreatureTile creature={item} />}
         ItemSeparatorComponent={null}
         ListEmptyComponent={<NoResults onReset={clearIndexSearch} />}
         contentContainerStyle={styles.grid}
