@@ -3,7 +3,6 @@ import type { ItemCategory } from '../../constants/game';
 import type { GameTexts } from '../../data/gameTexts';
 import { searchByName } from '../../data/nameSearch';
 import type { Item } from '../../data/schema/item';
-import type { Progress } from '../progress/progress';
 
 /** An item must match one value of every non-empty list. */
 export type ItemFilters = {
@@ -18,19 +17,19 @@ export const EMPTY_ITEM_FILTERS: ItemFilters = {
   isCollectedHidden: false,
 };
 
-type ItemQuery = { query: string; filters: ItemFilters; progressById: Progress['item'] };
-
-/** `items` must be a stable array. Without search text, the result keeps its order. */
+/**
+ * `items` must be a stable array. Without search text, the result keeps its order. It includes
+ * collected items, because the screen counts them before it hides them.
+ */
 export function queryItems(
   items: readonly Item[],
   texts: GameTexts,
-  { query, filters, progressById }: ItemQuery,
+  query: string,
+  { categories, rarities }: Pick<ItemFilters, 'categories' | 'rarities'>,
 ): Item[] {
-  const { categories, rarities, isCollectedHidden } = filters;
   return searchByName(items, texts, query).filter(
     (item) =>
       (categories.length === 0 || categories.includes(item.category)) &&
-      (rarities.length === 0 || rarities.includes(getItemRarity(item))) &&
-      !(isCollectedHidden && progressById[item.id]?.done),
+      (rarities.length === 0 || rarities.includes(getItemRarity(item))),
   );
 }

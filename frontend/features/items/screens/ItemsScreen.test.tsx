@@ -33,6 +33,15 @@ it('hides collected items when "Not collected" is on', async () => {
   expect(screen.queryByText('Gold Coin')).not.toBeOnTheScreen();
 });
 
+it('still counts the collected items that "Not collected" hides', async () => {
+  setDone('item', ['Money'], true);
+  const { user } = await renderApp('items');
+
+  await user.press(screen.getByRole('checkbox', { name: 'Not collected' }));
+
+  expect(screen.getByText('1 of 1,905 collected')).toBeOnTheScreen();
+});
+
 it('restores the list from the no-results state', async () => {
   const { user } = await renderApp('items');
   await user.paste(screen.getByRole('searchbox'), 'no such item');

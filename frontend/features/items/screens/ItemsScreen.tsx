@@ -19,11 +19,12 @@ export default function ItemsScreen() {
   const { pack, texts } = useActivePack();
   const progressById = useProgressStore((progress) => progress.item);
   const [search, setSearch] = useState(EMPTY_SEARCH);
-  const items = useMemo(
-    () => queryItems(pack.getTable('items'), texts, { ...search, progressById }),
-    [pack, texts, search, progressById],
+  const matches = useMemo(
+    () => queryItems(pack.getTable('items'), texts, search.query, search.filters),
+    [pack, texts, search],
   );
-  const collectedCount = items.filter((item) => progressById[item.id]?.done).length;
+  const missingItems = matches.filter((item) => !progressById[item.id]?.done);
+  const collectedCount = matches.length - missingItems.length;
 
   return (
     <>
@@ -39,12 +40,12 @@ export default function ItemsScreen() {
         />
       </Toolbar>
       <VirtualList
-        data={items}
+        data={search.filters.isCollectedHidden ? missingItems : matches}
         scrollResetKey={search}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <ItemChecklistRow item={item} />}
         ListHeaderComponent={
-          <CollectedSummary doneCount={collectedCount} totalCount={items.length} />
+          <CollectedSummary doneCount={collectedCount} totalCount={matches.length} />
         }
         ListEmptyComponent={<NoResults onReset={() => setSearch(EMPTY_SEARCH)} />}
       />
