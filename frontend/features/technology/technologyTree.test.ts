@@ -24,7 +24,12 @@ const progressById = { Bow: { done: true, updatedAt: 0 } };
 
 function buildRows(search: Partial<TreeSearch> = {}) {
   const texts = createGameTexts(pack, 'en');
-  return buildTreeRows(pack, texts, { ...EMPTY_TREE_SEARCH, ...search }, progressById);
+  return buildTreeRows(
+    pack,
+    texts,
+    { ...EMPTY_TREE_SEARCH, ...search },
+    { progressById, playerLevel: 10 },
+  );
 }
 
 function listRowKeys(search?: Partial<TreeSearch>) {
@@ -45,6 +50,10 @@ it('finds a technology by the name of a reward', () => {
 
 it('keeps only ancient technologies', () => {
   expect(listRowKeys({ isAncientOnly: true })).toEqual(['level:10', 'Incubator']);
+});
+
+it('hides the levels below the player level', () => {
+  expect(listRowKeys({ isLowerLevelHidden: true })).toEqual(['level:10', 'Incubator']);
 });
 
 it('hides unlocked technologies', () => {

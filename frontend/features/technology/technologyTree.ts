@@ -9,13 +9,22 @@ import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 import type { Completion } from '../progress/completion';
 import type { Progress } from '../progress/progress';
 
-export type TreeSearch = { query: string; isAncientOnly: boolean; isUnlockedHidden: boolean };
+export type TreeSearch = {
+  query: string;
+  /** Hides the levels below the player's. */
+  isLowerLevelHidden: boolean;
+  isAncientOnly: boolean;
+  isUnlockedHidden: boolean;
+};
 
 export const EMPTY_TREE_SEARCH: TreeSearch = {
   query: '',
+  isLowerLevelHidden: false,
   isAncientOnly: false,
   isUnlockedHidden: false,
 };
+
+type TreeProgress = { progressById: Progress['tech']; playerLevel: number };
 
 export type TreeRow =
   | { type: 'level'; key: string; level: number; completion: Completion }
@@ -41,14 +50,15 @@ const getTechnologiesByLevel = memoizeByIdentity((pack: PackSource) =>
 export function buildTreeRows(
   pack: PackSource,
   texts: GameTexts,
-  { query, isAncientOnly, isUnlockedHidden }: TreeSearch,
-  progressById: Progress['tech'],
+  { query, isLowerLevelHidden, isAncientOnly, isUnlockedHidden }: TreeSearch,
+  { progressById, playerLevel }: TreeProgress,
 ): TreeRow[] {
   const nameMatches = searchByName(getSearchableNames(pack), texts, query);
   const matchingTechnologies = new Set(nameMatches.map((match) => match.technology));
   const isUnlocked = ({ id }: Technology): boolean => progressById[id]?.done ?? false;
   const isVisible = (technology: Technology): boolean =>
     matchingTechnologies.has(technology) &&
+    !(isLowerLevelHidden && technology.level < playerLevel) &&
     !(isAncientOnly && technology.pointType !== 'ancient') &&
     !(isUnlockedHidden && isUnlocked(technology));
 

@@ -1,20 +1,24 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import PointsSummary from './PointsSummary';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
 import SearchField from '../../../components/SearchField';
 import Toolbar from '../../../components/Toolbar';
+import { usePlayerLevel } from '../playerLevelStore';
 import { EMPTY_TREE_SEARCH, type TreeSearch } from '../technologyTree';
 
 type Props = {
   search: TreeSearch;
   onChange: (search: TreeSearch) => void;
+  /** Shown under the filters. */
+  children?: ReactNode;
 };
 
-export default function TreeToolbar({ search, onChange }: Props) {
+export default function TreeToolbar({ search, onChange, children }: Props) {
   const { t } = useTranslation();
-  const { query, isAncientOnly, isUnlockedHidden } = search;
+  const playerLevel = usePlayerLevel();
+  const { query, isLowerLevelHidden, isAncientOnly, isUnlockedHidden } = search;
 
   return (
     <Toolbar>
@@ -27,9 +31,17 @@ export default function TreeToolbar({ search, onChange }: Props) {
         <Chip
           role="checkbox"
           label={t('common.all')}
-          isSelected={!isAncientOnly && !isUnlockedHidden}
+          isSelected={!isLowerLevelHidden && !isAncientOnly && !isUnlockedHidden}
           onPress={() => onChange({ ...EMPTY_TREE_SEARCH, query })}
         />
+        {playerLevel > 1 && (
+          <Chip
+            role="checkbox"
+            label={t('creatures.drops.fromLevel', { level: playerLevel })}
+            isSelected={isLowerLevelHidden}
+            onPress={() => onChange({ ...search, isLowerLevelHidden: !isLowerLevelHidden })}
+          />
+        )}
         <Chip
           role="checkbox"
           label={t('technology.ancient')}
@@ -43,8 +55,7 @@ export default function TreeToolbar({ search, onChange }: Props) {
           onPress={() => onChange({ ...search, isUnlockedHidden: !isUnlockedHidden })}
         />
       </ChipBar>
-      {/* During a search, the results need this space above the keyboard. */}
-      {query === '' && <PointsSummary />}
+      {children}
     </Toolbar>
   );
 }

@@ -52,3 +52,12 @@ it('lists the rewards of a set in its row', async () => {
 
   expect(await screen.findByText(/^Wooden Foundation · Wooden Wall/)).toBeOnTheScreen();
 });
+
+it('starts the list at the player level on request', async () => {
+  setPlayerLevel(50);
+  const { user } = await renderApp('technologies');
+
+  await user.press(screen.getByRole('checkbox', { name: 'From Lv. 50' }));
+
+  expect(await screen.findByRole('heading', { name: 'Level 50' })).toBeOnTheScreen();
+});
