@@ -33,7 +33,7 @@ export default function MissingRowControls({ kind, record, mapParams }: Props) {
     }
   }
 
-  // The row leaves the list at once, so the toast is the only way to correct a slip.
+  // The row leaves the list at once, so the toast is the only way to undo an accidental tap.
   function markDone() {
     setRecordDone(true);
     showToast({

@@ -36,11 +36,14 @@ it('returns a ticked record to the list on undo', async () => {
   expect(screen.getByRole('checkbox', { name: 'Caught: Lamball' })).not.toBeChecked();
 });
 
-it('searches the missing records', async () => {
+it.each([
+  ['name', 'anubis'],
+  ['number', '139'],
+])('finds a missing creature by its %s', async (_field, query) => {
   const { user } = await renderApp('tracker');
 
   await user.press(screen.getByRole('button', { name: 'Search what’s missing' }));
-  await user.paste(screen.getByRole('searchbox'), 'anubis');
+  await user.paste(screen.getByRole('searchbox'), query);
 
   expect(screen.getAllByRole('checkbox')).toEqual([
     screen.getByRole('checkbox', { name: 'Caught: Anubis' }),
