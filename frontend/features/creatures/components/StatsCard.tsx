@@ -65,7 +65,8 @@ export default function StatsCard({ creature }: Props) {
 const styles = StyleSheet.create({
   table: { gap: SPACING.xs, marginBottom: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flex: 1 },
-  value: { marginRight: SPACING.xs },
-  bar: { width: '52%' },
+  // The minimum widths align the bars. Large text shortens a bar instead of wrapping its label.
+  label: { minWidth: 88 },
+  value: { minWidth: 42, marginRight: SPACING.xs },
+  bar: { flex: 1 },
 });

@@ -38,7 +38,11 @@ export default function RaritySelector({ item, onSelect }: Props) {
           style={[styles.option, variant === item && selectedColors]}
         >
           <ItemIcon item={variant} size={36} />
-          <AppText variant="caption" color={variant === item ? 'text' : 'textMuted'}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={1.3}
+            color={variant === item ? 'text' : 'textMuted'}
+          >
             {getRarityLabel(t, variant)}
           </AppText>
         </Touchable>
@@ -48,9 +52,11 @@ export default function RaritySelector({ item, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap' },
+  options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   option: {
     flexGrow: 1,
+    // An option that wraps onto a line of its own does not fill that line.
+    maxWidth: '40%',
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 2,

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import HubProgress from './HubProgress';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
-import Portrait from '../../../components/Portrait';
+import TonedPortrait from '../../../components/TonedPortrait';
 import Touchable from '../../../components/Touchable';
 import { HUB_GLYPHS, type HubScreenName } from '../../../constants/glyphs/hubGlyphs';
 import {
@@ -18,6 +18,9 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ProgressKind } from '../../progress/progress';
 
+/** In a narrower window, a heading such as "Technologien" would break inside the word. */
+const MIN_WIDTH_FOR_HEADING = 350;
+
 type Props = {
   screenName: HubScreenName;
   tone: ToneName;
@@ -29,6 +32,8 @@ export default function HubTile({ screenName, tone, progressKind }: Props) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const titleVariant = width / fontScale >= MIN_WIDTH_FOR_HEADING ? 'heading' : 'bodyBold';
 
   return (
     <Touchable
@@ -36,11 +41,11 @@ export default function HubTile({ screenName, tone, progressKind }: Props) {
       style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       <View style={styles.header}>
-        <Portrait glyph={HUB_GLYPHS[screenName]} tone={tones[tone]} size={56} />
+        <TonedPortrait glyph={HUB_GLYPHS[screenName]} tone={tone} size={56} />
         <Icon name="chevron-forward" size={18} />
       </View>
       <View style={styles.labels}>
-        <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+        <AppText variant={titleVariant} maxFontSizeMultiplier={1.3}>
           {t(`screens.${screenName}`)}
         </AppText>
         <AppText variant="caption" color="textMuted">
