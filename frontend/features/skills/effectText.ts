@@ -19,7 +19,7 @@ export type EffectText = {
   links: EffectLink[];
 };
 
-/** The other targets go without saying: the owner, the wearer, the base or the enemy. */
+/** The other targets are implicit: the owner, the wearer, the base or the enemy. */
 const NAMED_TARGETS = [
   'ToTrainer',
   'ToSelfAndTrainer',

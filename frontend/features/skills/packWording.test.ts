@@ -43,7 +43,7 @@ describe('every skill and item effect', () => {
     expect(effectTexts.filter((text) => RAW_TEXT.test(text))).toEqual([]);
   });
 
-  it('names its target unless that goes without saying', () => {
+  it('names its target unless the target is implicit', () => {
     const unnamedTargets = uniq(effects.map((effect) => effect.target)).filter(
       (target) => summarizeEffects(context, [{ type: 'Mount', value: 0, target }]) === 'Rideable',
     );

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import FilterChip from '../../../components/FilterChip';
-import Portrait from '../../../components/Portrait';
+import TonedPortrait from '../../../components/TonedPortrait';
 import { ELEMENTS, type ElementType } from '../../../constants/game';
 import { ELEMENT_GLYPHS } from '../../../constants/glyphs/commonGlyphs';
 import { useActivePack } from '../../../context/PackContext';
-import { useTheme } from '../../../context/ThemeContext';
 
 type Props = {
   selectedElements: readonly ElementType[];
@@ -15,11 +14,10 @@ type Props = {
 export default function ElementFilterChip({ selectedElements, onChange }: Props) {
   const { t } = useTranslation();
   const { texts } = useActivePack();
-  const { tones } = useTheme();
   const options = ELEMENTS.map((element) => ({
     value: element,
     label: texts.getElementName(element),
-    leading: <Portrait glyph={ELEMENT_GLYPHS[element]} tone={tones[element]} size={36} />,
+    leading: <TonedPortrait glyph={ELEMENT_GLYPHS[element]} tone={element} size={36} />,
   }));
 
   return (

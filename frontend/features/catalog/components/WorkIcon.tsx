@@ -1,8 +1,7 @@
-import Portrait from '../../../components/Portrait';
+import TonedPortrait from '../../../components/TonedPortrait';
 import type { WorkType } from '../../../constants/game';
 import { WORK_GLYPHS } from '../../../constants/glyphs/commonGlyphs';
 import type { ToneName } from '../../../constants/theme';
-import { useTheme } from '../../../context/ThemeContext';
 
 const WORK_TONES: Record<WorkType, ToneName> = {
   EmitFlame: 'Fire',
@@ -25,7 +24,5 @@ type Props = {
 };
 
 export default function WorkIcon({ workType, size = 36 }: Props) {
-  const { tones } = useTheme();
-
-  return <Portrait glyph={WORK_GLYPHS[workType]} tone={tones[WORK_TONES[workType]]} size={size} />;
+  return <TonedPortrait glyph={WORK_GLYPHS[workType]} tone={WORK_TONES[workType]} size={size} />;
 }

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import Badge from '../../../components/Badge';
 import DetailHero, { HERO_PORTRAIT_SIZE } from '../../../components/DetailHero';
-import Portrait from '../../../components/Portrait';
+import TonedPortrait from '../../../components/TonedPortrait';
 import { ELEMENT_GLYPHS } from '../../../constants/glyphs/commonGlyphs';
 import { useActivePack } from '../../../context/PackContext';
-import { useTheme } from '../../../context/ThemeContext';
 import type { Skill } from '../../../data/schema/skill';
 import { getSkillAppearance } from '../skillAppearance';
 
@@ -16,14 +15,12 @@ type Props = {
 export default function SkillHero({ skill }: Props) {
   const { t } = useTranslation();
   const { texts } = useActivePack();
-  const { colors, tones } = useTheme();
   const { glyph, tone } = getSkillAppearance(skill);
-  const portraitTone = { ...tones[tone], surface: colors.surface };
 
   return (
     <DetailHero
       tone={tone}
-      portrait={<Portrait glyph={glyph} tone={portraitTone} size={HERO_PORTRAIT_SIZE} />}
+      portrait={<TonedPortrait glyph={glyph} tone={tone} size={HERO_PORTRAIT_SIZE} isOnTone />}
       overline={t(`skills.kindTitles.${skill.kind}`)}
       title={texts.getName(skill)}
     >

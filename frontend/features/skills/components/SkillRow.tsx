@@ -1,8 +1,7 @@
 import SkillSummary from './SkillSummary';
 import ListRow, { type ListRowProps } from '../../../components/ListRow';
-import Portrait from '../../../components/Portrait';
+import TonedPortrait from '../../../components/TonedPortrait';
 import { useActivePack } from '../../../context/PackContext';
-import { useTheme } from '../../../context/ThemeContext';
 import type { Skill } from '../../../data/schema/skill';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { getSkillAppearance } from '../skillAppearance';
@@ -14,15 +13,13 @@ type Props = Partial<ListRowProps> & {
 /** A row with a skill's glyph, name and summary. By default it opens the skill's detail screen. */
 export default function SkillRow({ skill, ...rowProps }: Props) {
   const { texts } = useActivePack();
-  const { tones } = useTheme();
   const navigation = useAppNavigation();
-  const { glyph, tone } = getSkillAppearance(skill);
 
   return (
     <ListRow
       title={texts.getName(skill)}
       subtitle={<SkillSummary skill={skill} />}
-      leading={<Portrait glyph={glyph} tone={tones[tone]} size={44} />}
+      leading={<TonedPortrait {...getSkillAppearance(skill)} />}
       onPress={() => navigation.push('SkillDetail', { skillId: skill.id })}
       {...rowProps}
     />
