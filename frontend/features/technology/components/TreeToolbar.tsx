@@ -34,7 +34,7 @@ export default function TreeToolbar({ search, onChange, children }: Props) {
           isSelected={!isLowerLevelHidden && !isAncientOnly && !isUnlockedHidden}
           onPress={() => onChange({ ...EMPTY_TREE_SEARCH, query })}
         />
-        {playerLevel > 1 && (
+        {(playerLevel > 1 || isLowerLevelHidden) && (
           <Chip
             role="checkbox"
             label={t('creatures.drops.fromLevel', { level: playerLevel })}
