@@ -1,15 +1,19 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from './AppText';
 import WrapRow from './WrapRow';
-import { RADIUS, SPACING, type ToneName } from '../constants/theme';
+import { RADIUS, SPACING, TEXT_VARIANTS, type ToneName } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 
 export const HERO_PORTRAIT_SIZE = 104;
 /** A longer title drops to the smaller size, to avoid breaking inside a word. */
 const MAX_LARGE_TITLE_LENGTH = 10;
+const MAX_TITLE_FONT_SCALE = 1.3;
+const CHARACTER_WIDTH_EM = 0.58;
+/** Latin and Cyrillic only, because Thai and CJK text wraps without spaces. */
+const UNBREAKABLE_WORDS = /[A-Za-z\u00C0-\u04FF]+/g;
 const OVERSCROLL_HEIGHT = 600;
 
 type Props = {
@@ -22,10 +26,20 @@ type Props = {
   children?: ReactNode;
 };
 
+function estimateLongestWordWidth(text: string, fontSize: number): number {
+  const wordLengths = text.match(UNBREAKABLE_WORDS)?.map((word) => word.length) ?? [0];
+  return Math.max(...wordLengths) * CHARACTER_WIDTH_EM * fontSize;
+}
+
 /** The tinted top of a detail screen: the first child of `ScrollContent`. It tints the header too. */
 export default function DetailHero({ tone, portrait, overline, title, children }: Props) {
   const navigation = useAppNavigation();
   const { surface, text } = useTheme().tones[tone];
+  const { fontScale } = useWindowDimensions();
+  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title';
+  const fontSize = TEXT_VARIANTS[titleVariant].fontSize * Math.min(fontScale, MAX_TITLE_FONT_SCALE);
+  // With this basis, the labels wrap under the portrait if a word does not fit beside it.
+  const flexBasis = estimateLongestWordWidth(title, fontSize);
 
   useLayoutEffect(() => {
     navigation.setOptions({ title, headerTitle: '', headerStyle: { backgroundColor: surface } });
@@ -35,14 +49,14 @@ export default function DetailHero({ tone, portrait, overline, title, children }
     <View style={[styles.hero, { backgroundColor: surface }]}>
       <View style={[styles.overscroll, { backgroundColor: surface }]} />
       {portrait}
-      <View style={styles.labels}>
+      <View style={[styles.labels, { flexBasis }]}>
         <AppText variant="smallBold" style={{ color: text }}>
           {overline}
         </AppText>
         <AppText
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'}
-          maxFontSizeMultiplier={1.3}
+          variant={titleVariant}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}
         >
           {title}
@@ -56,8 +70,10 @@ export default function DetailHero({ tone, portrait, overline, title, children }
 const styles = StyleSheet.create({
   hero: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.lg,
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
     marginHorizontal: -SPACING.lg,
     marginTop: -SPACING.sm,
     paddingHorizontal: SPACING.lg,
@@ -73,6 +89,6 @@ const styles = StyleSheet.create({
     right: 0,
     height: OVERSCROLL_HEIGHT,
   },
-  labels: { flex: 1 },
+  labels: { flexGrow: 1, flexShrink: 1 },
   title: { marginBottom: SPACING.xs },
 });

@@ -65,7 +65,11 @@ export default function ListRow({
         ) : (
           value
         )}
-        {onPress && !controls && <Icon name="chevron-forward" size={18} />}
+        {onPress && !controls && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-forward" size={18} />
+          </View>
+        )}
       </Content>
       {controls}
     </View>
@@ -89,5 +93,6 @@ const styles = StyleSheet.create({
   },
   cardContent: { minHeight: 60, paddingVertical: SPACING.sm },
   labels: { flex: 1 },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '40%', marginLeft: -SPACING.xs },
+  chevron: { marginLeft: -SPACING.sm },
 });

@@ -48,7 +48,13 @@ export default function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 2, borderRadius: RADIUS.control },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 2 },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 2,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

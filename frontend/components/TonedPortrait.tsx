@@ -15,9 +15,18 @@ type Props = PortraitAppearance & {
   glyph: GlyphName;
   imageUri?: string;
   tone: ToneName;
+  /** Colours the lower right half of the disc, unless `isOnTone` is set. */
+  secondaryTone?: ToneName;
 };
 
-export default function TonedPortrait({ glyph, imageUri, tone, size = 44, isOnTone }: Props) {
+export default function TonedPortrait({
+  glyph,
+  imageUri,
+  tone,
+  secondaryTone,
+  size = 44,
+  isOnTone,
+}: Props) {
   const { colors, tones } = useTheme();
   const { surface, text } = tones[tone];
 
@@ -26,6 +35,7 @@ export default function TonedPortrait({ glyph, imageUri, tone, size = 44, isOnTo
       glyph={glyph}
       imageUri={imageUri}
       tone={{ surface: isOnTone ? colors.surface : surface, text }}
+      secondaryTone={secondaryTone && !isOnTone ? tones[secondaryTone] : undefined}
       size={size}
     />
   );
