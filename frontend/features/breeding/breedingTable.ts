@@ -111,9 +111,10 @@ function addRankPairs({ species, speciesById }: BreedingTable): void {
   species.forEach((parentA, indexA) => {
     const childrenOfA = parentA.childByMother;
     const rankA = parentA.creature.breedRank;
-    for (let indexB = indexA, parentB = species[indexB]; parentB; parentB = species[++indexB]) {
+    for (let indexB = indexA; indexB < species.length; indexB += 1) {
+      const parentB = species[indexB];
       // The shift is floor(sum / 2), without a function call for each of 45,000 pairs.
-      const child = childByRank[(rankA + parentB.creature.breedRank + 1) >> 1];
+      const child = parentB && childByRank[(rankA + parentB.creature.breedRank + 1) >> 1];
       if (child && !(childrenOfA[indexB] && parentB.childByMother[indexA])) {
         childrenOfA[indexB] ??= child;
         parentB.childByMother[indexA] ??= child;

@@ -8,10 +8,10 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { joinDetails } from '../../../utils/joinDetails';
 import CreaturePortrait from '../../catalog/components/CreaturePortrait';
 import { useIsDone } from '../../progress/progressStore';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 type Props = {
   speciesId: string;
@@ -52,7 +52,7 @@ export default function ParentLink({ speciesId, gender }: Props) {
 }
 
 const styles = StyleSheet.create({
-  link: { flex: 1, alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
+  link: { flex: 1, alignSelf: 'stretch', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
   row: { flexDirection: 'row', gap: SPACING.sm },
   labels: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { range, sum } from 'es-toolkit';
+import { range, rangeRight, sum } from 'es-toolkit';
 
 import { getExpectedEggCount } from './eggCounts';
 import {
@@ -123,11 +123,8 @@ export class StepCosts {
     poolExtras: ExtraDistribution,
   ): PassiveOption[] {
     const options: PassiveOption[] = [];
-    for (
-      let maxExtraCount = MAX_PASSIVE_COUNT - desiredCount;
-      maxExtraCount >= 0;
-      maxExtraCount -= 1
-    ) {
+    const freeSlotCount = MAX_PASSIVE_COUNT - desiredCount;
+    for (const maxExtraCount of rangeRight(freeSlotCount + 1)) {
       const forecast = forecastPassives(this.rules, poolExtras, { desiredCount, maxExtraCount });
       const eggCount = getExpectedEggCount(forecast.scenarios);
       // A child inherits at least one passive, so it cannot always be free of extra ones.

@@ -1,13 +1,19 @@
+import { clamp } from 'es-toolkit';
+
 import type { GenderRule } from './plan';
 import type { ExtraClass, PassiveOption } from './StepCosts';
 import type { TraitMask } from './traits';
 import type { Individual } from '../../roster/individual';
 import type { Species } from '../breedingTable';
 
+/** Keeps egg counts finite if a pack has a species of only one gender. */
+const MIN_GENDER_PROBABILITY = 1e-6;
+
 type CandidateFields = {
   species: Species;
   traits: TraitMask;
   extras: ExtraClass;
+  maleProbability: number;
   /** The expected eggs to obtain it in either gender, including all of its ancestors. */
   eggCount: number;
   /** The same for one gender. It is infinite for the gender that an owned individual lacks. */
@@ -41,7 +47,7 @@ export type Pairing = {
 export type GenderedParent = { candidate: Candidate; gender: GenderRule };
 
 export function getMaleProbability({ creature }: Species): number {
-  return creature.maleProbability / 100;
+  return clamp(creature.maleProbability / 100, MIN_GENDER_PROBABILITY, 1 - MIN_GENDER_PROBABILITY);
 }
 
 /** `stepEggCount` is the expected eggs of the last step alone, for a child of either gender. */
@@ -57,6 +63,7 @@ export function createBredCandidate(
     species: pairing.child,
     traits,
     extras,
+    maleProbability,
     eggCount: pairing.eggCount + stepEggCount,
     maleEggCount: pairing.eggCount + stepEggCount / maleProbability,
     femaleEggCount: pairing.eggCount + stepEggCount / (1 - maleProbability),
@@ -67,7 +74,7 @@ export function createBredCandidate(
 
 /** The cost of keeping `first` in whichever gender hatches, then breeding `second` to match. */
 function getSequentialEggCount(first: Candidate, second: Candidate): number {
-  const maleProbability = getMaleProbability(first.species);
+  const { maleProbability } = first;
   return (
     first.eggCount +
     maleProbability * second.femaleEggCount +

@@ -20,6 +20,7 @@ export function createOwnedCandidate(
     species,
     traits: getTraits(goal, individual),
     extras: stepCosts.getExactClass(extraPassiveIds.length),
+    maleProbability: individual.gender === 'male' ? 1 : 0,
     eggCount: 0,
     maleEggCount: individual.gender === 'male' ? 0 : Infinity,
     femaleEggCount: individual.gender === 'female' ? 0 : Infinity,

@@ -100,7 +100,8 @@ function* searchFinalChild(
 
   const scarceSpecies = listScarceSpecies(target);
   const finalChild = yield* runSearch(scarceSpecies, { allowsOverlap: false });
-  // The shortcuts can lose every route. The slower second search preserves one for each passive.
+  // Clustering or the ban on overlap can remove every route. The slower second search
+  // preserves one route for each passive.
   return (
     finalChild ??
     (yield* runSearch([...scarceSpecies, ...carrierRoutes.flat()], { allowsOverlap: true }))

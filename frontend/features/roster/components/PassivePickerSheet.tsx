@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import SelectedPassiveChips from './SelectedPassiveChips';
@@ -14,7 +14,7 @@ import Toolbar from '../../../components/Toolbar';
 import VirtualList from '../../../components/VirtualList';
 import SkillRow from '../../skills/components/SkillRow';
 import { useWordingContext } from '../../skills/hooks/useWordingContext';
-import { createSkillIndex, querySkills } from '../../skills/skillQuery';
+import { getSkillIndex, querySkills } from '../../skills/skillQuery';
 import { MAX_PASSIVE_COUNT } from '../individual';
 
 type Props = {
@@ -26,7 +26,7 @@ type Props = {
 export default function PassivePickerSheet({ initialIds, onClose }: Props) {
   const { t } = useTranslation();
   const wordingContext = useWordingContext();
-  const skillIndex = useMemo(() => createSkillIndex(wordingContext), [wordingContext]);
+  const skillIndex = getSkillIndex(wordingContext);
   const [selectedIds, setSelectedIds] = useState([...initialIds]);
   const [query, setQuery] = useState('');
   const passives = querySkills(skillIndex, {

@@ -7,10 +7,10 @@ import type { Gender } from '../../../../constants/game';
 import { SPACING } from '../../../../constants/theme';
 import { useActivePack } from '../../../../context/PackContext';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useIsNarrowScreen } from '../../../../hooks/useIsNarrowScreen';
 import CreaturePortrait from '../../../catalog/components/CreaturePortrait';
 import GenderBadge from '../../../roster/components/GenderBadge';
 import { useSpecies } from '../../hooks/useBreedingTable';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 const PORTRAIT_SIZE = 56;
 
