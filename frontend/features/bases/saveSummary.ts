@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { z } from 'zod';
 
 import { GENDERS } from '../../constants/game';
@@ -42,6 +43,10 @@ const summaryWorldSchema = z.object({
 
 export const saveSummarySchema = z.object({ worlds: z.array(summaryWorldSchema) });
 
+// The uncompiled parser takes over ten times as long on a large roster. Compiling on first use
+// keeps that work out of the app's start-up.
+const getCompiledSchema = once(() => z.compile(saveSummarySchema));
+
 export type SaveSummary = z.infer<typeof saveSummarySchema>;
 export type SummaryWorld = z.infer<typeof summaryWorldSchema>;
 export type SummaryBase = z.infer<typeof summaryBaseSchema>;
@@ -76,7 +81,7 @@ export function parseSaveSummary(jsonText: string): SummaryParseResult {
   if (json === undefined) {
     return { success: false, ...getSyntaxFailure(jsonText) };
   }
-  const result = saveSummarySchema.safeParse(json);
+  const result = getCompiledSchema().safeParse(json);
   return result.success
     ? { success: true, summary: result.data }
     : { success: false, ...getSchemaFailure(result.error) };
