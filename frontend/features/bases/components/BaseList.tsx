@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import BaseRow from './BaseRow';
 import WorldCard from './WorldCard';
+import WorldSelector from './WorldSelector';
 import Chip from '../../../components/Chip';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
@@ -19,17 +20,18 @@ import { listWorkerGroups } from '../workCoverage';
 
 type Props = {
   world: World;
+  onCreateWorld: () => void;
 };
 
-export default function BaseList({ world }: Props) {
+export default function BaseList({ world, onCreateWorld }: Props) {
   const { t } = useTranslation();
   const { pack } = useActivePack();
   const navigation = useAppNavigation();
   const basesState = useBasesStore();
-  const [isReorderRequested, setIsReorderRequested] = useState(false);
+  const [reorderingWorldId, setReorderingWorldId] = useState<string>();
   const bases = listBases(basesState, world.id);
   const canReorder = bases.length > 1;
-  const isReordering = canReorder && isReorderRequested;
+  const isReordering = canReorder && reorderingWorldId === world.id;
 
   function renderBaseRow(base: Base) {
     return (
@@ -71,7 +73,7 @@ export default function BaseList({ world }: Props) {
       icon={isReordering ? 'checkmark' : 'swap-vertical'}
       label={isReordering ? t('common.done') : t('bases.reorder')}
       isSelected={isReordering}
-      onPress={() => setIsReorderRequested(!isReordering)}
+      onPress={() => setReorderingWorldId(isReordering ? undefined : world.id)}
     />
   );
 
@@ -84,7 +86,8 @@ export default function BaseList({ world }: Props) {
       }
       ListHeaderComponent={
         <View style={styles.header}>
-          <WorldCard world={world} baseCount={bases.length} />
+          <WorldSelector selectedWorldId={world.id} onCreateWorld={onCreateWorld} />
+          <WorldCard world={world} bases={bases} />
           {bases.length > 0 && <SectionHeader title={t('screens.Bases')} accessory={reorderChip} />}
         </View>
       }

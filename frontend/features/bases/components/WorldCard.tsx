@@ -13,20 +13,25 @@ import { WORLD_GLYPH } from '../../../constants/glyphs/baseGlyphs';
 import { useTheme } from '../../../context/ThemeContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRosterStore } from '../../roster/rosterStore';
-import type { World } from '../basesState';
+import type { Base, World } from '../basesState';
 import { createBase, deleteWorld, renameWorld } from '../basesStore';
 
 type Props = {
   world: World;
-  baseCount: number;
+  bases: readonly Base[];
 };
 
-export default function WorldCard({ world, baseCount }: Props) {
+export default function WorldCard({ world, bases }: Props) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'renameWorld' | 'createBase'>();
   const closeSheet = () => setOpenSheet(undefined);
+
+  function getUnusedBaseName(number: number): string {
+    const name = t('bases.base.defaultName', { number });
+    return bases.some((base) => base.name === name) ? getUnusedBaseName(number + 1) : name;
+  }
 
   async function confirmDeletion() {
     const { individuals } = useRosterStore.getState();
@@ -54,7 +59,7 @@ export default function WorldCard({ world, baseCount }: Props) {
     <Card>
       <ListRow
         title={world.name}
-        subtitle={t('bases.baseCount', { count: baseCount })}
+        subtitle={t('bases.baseCount', { count: bases.length })}
         leading={<Portrait glyph={WORLD_GLYPH} tone={tones.Water} size={48} />}
         controls={
           <>
@@ -95,7 +100,7 @@ export default function WorldCard({ world, baseCount }: Props) {
       {openSheet === 'createBase' && (
         <NameSheet
           title={t('bases.base.create')}
-          initialName={t('bases.base.defaultName', { number: baseCount + 1 })}
+          initialName={getUnusedBaseName(bases.length + 1)}
           onSubmit={(name) => createBase(world.id, name)}
           onClose={closeSheet}
         />

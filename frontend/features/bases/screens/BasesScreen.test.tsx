@@ -26,6 +26,15 @@ it('refuses a blank name', async () => {
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
 });
 
+it('proposes a base name that the world does not have', async () => {
+  useBasesStore.setState(createBasesState({ Isle: { 'Base 2': {} } }));
+  const { user } = await renderApp('bases');
+
+  await user.press(screen.getByRole('button', { name: 'Add base' }));
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Base 3');
+});
+
 describe('with two worlds', () => {
   beforeEach(() => {
     const manual: Individual = { id: 'manual', creatureId: 'Boar', gender: 'male', passiveIds: [] };
