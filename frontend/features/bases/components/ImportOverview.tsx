@@ -69,13 +69,11 @@ export default function ImportOverview({ fileName, plan }: Props) {
           <StatTile label={t('screens.Bases')} value={formatNumber(bases.length)} />
           <StatTile label={t('bases.workers.title')} value={formatNumber(workerCount)} />
         </TileGrid>
-        <View>
-          {renderChange('catchCounts', plan.catchCountChanges.length, 'paw', 'Leaf')}
-          {renderChange('individuals', plan.addedIndividualCount, 'egg', 'Dragon')}
-          {renderChange('bosses', plan.newEncounterIds.length, 'skull', 'Fire')}
-          {renderChange('technologies', plan.newTechIds.length, 'bulb', 'Water')}
-          {renderChange('unknownIds', plan.unknownIdCount, 'help', 'warning')}
-        </View>
+        {renderChange('catchCounts', plan.catchCountChanges.length, 'paw', 'Leaf')}
+        {renderChange('individuals', plan.addedIndividualCount, 'egg', 'Dragon')}
+        {renderChange('bosses', plan.newEncounterIds.length, 'skull', 'Fire')}
+        {renderChange('technologies', plan.newTechIds.length, 'bulb', 'Water')}
+        {renderChange('unknownIds', plan.unknownIdCount, 'help', 'warning')}
         {plan.removedIndividualCount > 0 && (
           <Notice
             message={t('saveImport.replacesRoster', { count: plan.removedIndividualCount })}

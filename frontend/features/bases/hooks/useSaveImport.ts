@@ -56,7 +56,8 @@ export function useSaveImport(summary: SaveSummary): SaveImport {
       return;
     }
     showToast({ message: t('saveImport.imported') });
-    navigation.popTo('Bases');
+    const previousRoute = navigation.getState().routes.at(-2);
+    navigation.popTo(previousRoute?.name === 'Roster' ? 'Roster' : 'Bases');
   }
 
   return { plan, isSaving: confirmedPlan !== undefined, confirmImport };

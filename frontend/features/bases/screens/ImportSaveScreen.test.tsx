@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import sampleSummary from '../../../../docs/sample-save-summary.json';
 import { createBasesState } from '../../../test/baseFixtures';
@@ -46,6 +47,17 @@ it('fills bases, roster and tracker on confirmation', async () => {
   expect(useProgressStore.getState().boss).toMatchObject({ 'tower:GrassBoss': { done: true } });
 });
 
+it('returns to the roster when the import started there', async () => {
+  const { user } = await renderApp('roster', { files: createFakeFiles(SAMPLE_FILE) });
+  await user.press(screen.getByRole('button', { name: 'Import save' }));
+  await user.press(screen.getByRole('button', { name: 'Choose file' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Confirm import' }));
+
+  expect(await screen.findByRole('searchbox')).toBeOnTheScreen();
+  expect(screen.queryByText('2 bases')).not.toBeOnTheScreen();
+});
+
 it('changes nothing when the preview is cancelled', async () => {
   const user = await chooseFile(SAMPLE_FILE);
 
@@ -85,4 +97,12 @@ it.each([
 
   expect(await screen.findByText('File not recognised')).toBeOnTheScreen();
   expect(screen.getByText(expectedCause)).toBeOnTheScreen();
+});
+
+it('announces a rejected file to screen readers', async () => {
+  await chooseFile({ text: '{' });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'File not recognised',
+  );
 });

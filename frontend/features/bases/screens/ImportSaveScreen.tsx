@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
@@ -18,7 +18,11 @@ export default function ImportSaveScreen() {
 
   async function pickFile() {
     setFile({ status: 'reading' });
-    setFile(await readSummaryFile(files));
+    const result = await readSummaryFile(files);
+    setFile(result);
+    if (result.status === 'rejected') {
+      AccessibilityInfo.announceForAccessibility(t('saveImport.errors.title'));
+    }
   }
 
   if (file?.status === 'read') {
@@ -43,7 +47,7 @@ export default function ImportSaveScreen() {
   return (
     <ScrollContent>
       {file?.status === 'rejected' ? (
-        <View role="alert" aria-live="assertive">
+        <View role="alert">
           <EmptyState
             icon="alert-circle"
             tone="danger"
