@@ -58,6 +58,8 @@ export default function BaseHero({ world, base, analysis }: Props) {
         </View>
       ),
     });
+    // An import in another tab can replace the base while this screen stays in its stack.
+    return () => navigation.setOptions({ headerRight: undefined });
   }, [base, navigation, t]);
 
   return (

@@ -30,9 +30,7 @@ export default function CoverageCard({ analysis: { coverage, uncoveredWorkTypes 
         <WorkIcon workType={workType} />
         <View style={styles.details}>
           <View style={styles.titleRow}>
-            <AppText variant="smallBold" style={styles.title}>
-              {workName}
-            </AppText>
+            <AppText variant="smallBold">{workName}</AppText>
             {workerCount > 0 ? (
               <AppText variant="smallBold">{t('bases.coverage.total', { totalLevel })}</AppText>
             ) : (
@@ -71,6 +69,11 @@ export default function CoverageCard({ analysis: { coverage, uncoveredWorkTypes 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 2 },
   details: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

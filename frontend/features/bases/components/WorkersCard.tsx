@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import WorkerRow from './WorkerRow';
 import WorkLevels from './WorkLevels';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import { showToast } from '../../../components/overlay/overlayStore';
-import Stepper from '../../../components/Stepper';
 import { useActivePack } from '../../../context/PackContext';
 import type { Creature } from '../../../data/schema/creature';
 import { getAllSpecies } from '../../../data/species';
 import CaughtCreaturePickerSheet from '../../catalog/components/CaughtCreaturePickerSheet';
-import CreatureRow from '../../catalog/components/CreatureRow';
 import type { Base } from '../basesState';
 import { unassignCreature } from '../basesStore';
 import { useWorkerAssignment } from '../hooks/useWorkerAssignment';
@@ -61,22 +60,11 @@ export default function WorkersCard({ base, workerGroups }: Props) {
       {workerGroups.length === 0 && <AppText color="textMuted">{t('bases.workers.none')}</AppText>}
       <Button icon="add" label={t('catches.add')} onPress={() => setIsPickerOpen(true)} />
       {workerGroups.map((group) => (
-        <CreatureRow
+        <WorkerRow
           key={group.creature.id}
-          creature={group.creature}
-          subtitle={<WorkLevels creature={group.creature} />}
-          controls={
-            <Stepper
-              label={texts.getName(group.creature)}
-              value={group.qty}
-              min={0}
-              // No maximum: an add past the catch count must be refused with its explanation.
-              max={Infinity}
-              onChange={(qty) =>
-                qty > group.qty ? addWorker(group.creature) : removeWorker(group)
-              }
-            />
-          }
+          group={group}
+          onIncrement={() => addWorker(group.creature)}
+          onDecrement={() => removeWorker(group)}
         />
       ))}
       {isPickerOpen && (

@@ -28,7 +28,7 @@ export function useWorkerAssignment(base: Base): WorkerAssignment {
 
   function getRefusalMessage(name: string, { catchCount, placements }: AssignmentRefusal): string {
     const labels = placements.map((placement) =>
-      t('bases.workers.placement', { name: placement.base.name, qty: placement.assignment.qty }),
+      t('common.nameWithQuantity', { name: placement.base.name, qty: placement.assignment.qty }),
     );
     return t('bases.workers.overflow', { name, count: catchCount, bases: labels.join(', ') });
   }

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createBasesState, createCatchProgress } from '../../../test/baseFixtures';
 import { renderApp } from '../../../test/renderApp';
 import { useProgressStore } from '../../progress/progressStore';
-import { useBasesStore } from '../basesStore';
+import { deleteBase, useBasesStore } from '../basesStore';
 
 beforeEach(() => {
   useProgressStore.setState(createCatchProgress({ Carbunclo: 3, Kitsunebi: 2, Boar: 1 }));
@@ -82,4 +82,12 @@ it('shows the not-found state for an unknown base', async () => {
   await renderApp('bases/unknown');
 
   expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+});
+
+it('removes the header buttons when the base no longer exists', async () => {
+  await renderApp('bases/Farm');
+
+  await act(async () => deleteBase('Farm'));
+
+  expect(screen.queryByRole('button', { name: 'Rename base' })).not.toBeOnTheScreen();
 });
