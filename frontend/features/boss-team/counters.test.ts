@@ -74,6 +74,15 @@ describe('listMissingCounters', () => {
     ]);
   });
 
+  it('orders counters above the level of the encounter by wild level', () => {
+    const encounter = { ...ENCOUNTER, level: 2 };
+
+    expect(listSpeciesIds(listMissingCounters(pack, encounter, {}))).toEqual([
+      'Water',
+      'StrongWater',
+    ]);
+  });
+
   it('omits caught species', () => {
     const catchRecords = createCatchProgress({ Water: 1 }).creature;
 

@@ -1,4 +1,4 @@
-import { maxBy, meanBy, memoize, partition } from 'es-toolkit';
+import { maxBy, meanBy, memoize, sortBy } from 'es-toolkit';
 
 import { getMatchup, listBosses, type Matchup } from './matchup';
 import { MAX_TEAM_SIZE } from './teamsState';
@@ -83,7 +83,8 @@ export function suggestTeam(
 
 /**
  * Returns the best wild counters that the user has not caught. Those that appear at or below the
- * encounter's level come first, because the user can catch them before the fight.
+ * encounter's level come first, because the user can catch them before the fight. The others
+ * follow by wild level.
  */
 export function listMissingCounters(
   pack: PackSource,
@@ -97,9 +98,8 @@ export function listMissingCounters(
   const counters = rankCounters(pack, encounter, candidates).filter(
     ({ advantage }) => advantage > 1,
   );
-  const [withinLevel, aboveLevel] = partition(
-    counters,
-    ({ species }) => (species.minWildLevel ?? Infinity) <= encounter.level,
-  );
-  return [...withinLevel, ...aboveLevel].slice(0, MAX_MISSING_COUNTER_COUNT);
+  // The sort is stable, so counters up to the encounter's level keep their rank order.
+  return sortBy(counters, [
+    ({ species }) => Math.max(species.minWildLevel ?? Infinity, encounter.level),
+  ]).slice(0, MAX_MISSING_COUNTER_COUNT);
 }

@@ -57,9 +57,7 @@ export default function MissingCountersCard({ encounter }: Props) {
               <IconButton
                 icon="egg-outline"
                 label={t('bossTeam.counters.breed', { name: texts.getName(species) })}
-                onPress={() =>
-                  openBreeding(navigation, { mode: 'parents', creatureId: species.id })
-                }
+                onPress={() => openBreeding(navigation, { mode: 'chain', creatureId: species.id })}
               />
             </>
           }

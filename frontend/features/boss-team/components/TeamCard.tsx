@@ -30,7 +30,7 @@ export default function TeamCard({ encounter, boss }: Props) {
   const { t } = useTranslation();
   const { pack } = useActivePack();
   const catchRecords = useProgressStore((progress) => progress.creature);
-  const { members, isFull, removeMember } = useTeam(encounter.id);
+  const { members, freeSlotCount, removeMember, replaceMembers } = useTeam(encounter.id);
   const [openSheet, setOpenSheet] = useState<'picker' | 'suggestion'>();
   const closeSheet = () => setOpenSheet(undefined);
   const suggestedTeam = useMemo(
@@ -69,7 +69,7 @@ export default function TeamCard({ encounter, boss }: Props) {
           isDisabled={!hasCaughtSpecies}
           onPress={() => setOpenSheet('suggestion')}
         />
-        {!isFull && (
+        {freeSlotCount > 0 && (
           <Button
             variant="secondary"
             icon="add"
@@ -91,8 +91,8 @@ export default function TeamCard({ encounter, boss }: Props) {
       )}
       {openSheet === 'suggestion' && (
         <TeamSuggestionSheet
-          encounterId={encounter.id}
           suggestedTeam={suggestedTeam}
+          onAccept={replaceMembers}
           onClose={closeSheet}
         />
       )}

@@ -19,12 +19,13 @@ type Props = {
   onClose: () => void;
 };
 
+/** Lists the best counters first, and stays open until the team is full. */
 export default function TeamPickerSheet({ encounter, boss, onClose }: Props) {
   const { t } = useTranslation();
   const { pack } = useActivePack();
   const { elementChart } = pack.getTable('rules');
   const catchRecords = useProgressStore((progress) => progress.creature);
-  const { members, addMember } = useTeam(encounter.id);
+  const { members, freeSlotCount, addMember } = useTeam(encounter.id);
   const rankedSpecies = useMemo(
     () => rankCounters(pack, encounter, getAllSpecies(pack)).map(({ species }) => species),
     [pack, encounter],
@@ -44,7 +45,8 @@ export default function TeamPickerSheet({ encounter, boss, onClose }: Props) {
   }
 
   function handleSelect(species: Creature) {
-    if (addMember(species)) {
+    const isAdded = addMember(species);
+    if (isAdded && freeSlotCount === 1) {
       onClose();
     }
   }

@@ -2,28 +2,32 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import { showToast } from '../../../components/overlay/overlayStore';
 import Sheet from '../../../components/Sheet';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import type { Creature } from '../../../data/schema/creature';
 import { getSpeciesId } from '../../../data/species';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { countOccurrences } from '../../../utils/counts';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import type { Counter } from '../counters';
 import { type Matchup, rateAdvantage } from '../matchup';
-import { saveTeam } from '../teamsStore';
 
 type Props = {
-  encounterId: string;
   suggestedTeam: readonly Counter[];
+  onAccept: (species: Creature[]) => void;
   onClose: () => void;
 };
 
-export default function TeamSuggestionSheet({ encounterId, suggestedTeam, onClose }: Props) {
+export default function TeamSuggestionSheet({ suggestedTeam, onAccept, onClose }: Props) {
   const { t } = useTranslation();
   const { pack, texts } = useActivePack();
   const navigation = useAppNavigation();
+
+  function getTitle(species: Creature, qty: number): string {
+    const name = texts.getName(species);
+    return qty > 1 ? t('common.nameWithQuantity', { name, qty }) : name;
+  }
 
   function getReason({ boss, advantage, dealtMultiplier, takenMultiplier }: Matchup): string {
     return t(`bossTeam.suggestion.reasons.${rateAdvantage(advantage)}`, {
@@ -34,10 +38,8 @@ export default function TeamSuggestionSheet({ encounterId, suggestedTeam, onClos
   }
 
   function acceptSuggestion() {
-    const creatureIds = suggestedTeam.map(({ species }) => species.id);
-    saveTeam(encounterId, creatureIds);
+    onAccept(suggestedTeam.map(({ species }) => species));
     onClose();
-    showToast({ message: t('bossTeam.suggestion.saved') });
   }
 
   function openCreature({ id }: Creature) {
@@ -54,11 +56,12 @@ export default function TeamSuggestionSheet({ encounterId, suggestedTeam, onClos
       <AppText variant="small" color="textMuted">
         {t('bossTeam.suggestion.method')}
       </AppText>
-      {suggestedTeam.map(({ species, bestMatchup }, slotIndex) => (
+      {Array.from(countOccurrences(suggestedTeam), ([{ species, bestMatchup }, qty]) => (
         <CreatureRow
-          key={slotIndex}
+          key={species.id}
           variant="card"
           creature={species}
+          title={getTitle(species, qty)}
           subtitle={getReason(bestMatchup)}
           onPress={() => openCreature(species)}
         />

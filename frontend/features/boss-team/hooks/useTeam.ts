@@ -12,38 +12,61 @@ import { saveTeam, useTeamsStore } from '../teamsStore';
 type TeamMember = { slotIndex: number; species: Creature };
 
 type TeamEditor = {
-  /** Omits members that the active pack lacks. They stay stored and keep their slots. */
+  /** Omits members that the active pack lacks. They stay stored until their slot is needed. */
   members: TeamMember[];
-  isFull: boolean;
-  /** Returns whether the species was added. A toast explains a refusal. */
+  freeSlotCount: number;
+  /** Returns whether the species was added. A toast confirms it or explains the refusal. */
   addMember: (species: Creature) => boolean;
   removeMember: (slotIndex: number) => void;
+  /** A toast offers to restore the previous members, if there were any. */
+  replaceMembers: (species: readonly Creature[]) => void;
 };
 
 export function useTeam(encounterId: string): TeamEditor {
   const { t } = useTranslation();
   const { pack, texts } = useActivePack();
   const creatureIds = useTeamsStore((state) => findTeam(state, encounterId))?.creatureIds ?? [];
-
-  function addMember(species: Creature): boolean {
-    const isSaved = saveTeam(encounterId, [...creatureIds, species.id]);
-    if (!isSaved) {
-      const count = useProgressStore.getState().creature[species.id]?.count ?? 0;
-      const message = t('bossTeam.team.overflow', { name: texts.getName(species), count });
-      showToast({ tone: 'danger', message });
-    }
-    return isSaved;
-  }
-
-  function removeMember(slotIndex: number): void {
-    const remainingIds = creatureIds.filter((_id, index) => index !== slotIndex);
-    saveTeam(encounterId, remainingIds);
-  }
-
   const members = creatureIds.flatMap((id, slotIndex) => {
     const species = findRecord(pack, 'creatures', id);
     return species ? [{ slotIndex, species }] : [];
   });
 
-  return { members, isFull: creatureIds.length === MAX_TEAM_SIZE, addMember, removeMember };
+  function omitSlot(slotIndex: number): string[] {
+    return creatureIds.filter((_id, index) => index !== slotIndex);
+  }
+
+  function addMember(species: Creature): boolean {
+    const name = texts.getName(species);
+    const hiddenSlotIndex = creatureIds.findIndex((id) => !findRecord(pack, 'creatures', id));
+    const retainedIds =
+      creatureIds.length < MAX_TEAM_SIZE ? creatureIds : omitSlot(hiddenSlotIndex);
+    const isSaved = saveTeam(encounterId, [...retainedIds, species.id]);
+    if (isSaved) {
+      showToast({ message: t('bossTeam.team.added', { name }) });
+    } else {
+      const count = useProgressStore.getState().creature[species.id]?.count ?? 0;
+      showToast({ tone: 'danger', message: t('bossTeam.team.overflow', { name, count }) });
+    }
+    return isSaved;
+  }
+
+  function removeMember(slotIndex: number): void {
+    saveTeam(encounterId, omitSlot(slotIndex));
+  }
+
+  function replaceMembers(species: readonly Creature[]): void {
+    const newIds = species.map(({ id }) => id);
+    const undoAction = {
+      label: t('common.undo'),
+      onPress: () => saveTeam(encounterId, creatureIds),
+    };
+    saveTeam(encounterId, newIds);
+    showToast({
+      message: t('bossTeam.suggestion.saved'),
+      action: members.length > 0 ? undoAction : undefined,
+    });
+  }
+
+  const freeSlotCount = MAX_TEAM_SIZE - members.length;
+  return { members, freeSlotCount, addMember, removeMember, replaceMembers };
 }
