@@ -29,13 +29,17 @@ export async function changeCatchCount(
   speciesId: string,
   count: number,
   confirmRelease: (release: Release) => Promise<boolean>,
-): Promise<void> {
+): Promise<'changed' | 'released' | 'cancelled'> {
   const bases = limitAssignments(useBasesStore.getState(), speciesId, count).changedBases;
   const teams = limitTeamMembers(useTeamsStore.getState(), speciesId, count).changedTeams;
 
   if (bases.length === 0 && teams.length === 0) {
     setCatchCount(speciesId, count);
-  } else if (await confirmRelease({ bases, teams })) {
-    await commitRelease(speciesId, count);
+    return 'changed';
   }
+  if (await confirmRelease({ bases, teams })) {
+    await commitRelease(speciesId, count);
+    return 'released';
+  }
+  return 'cancelled';
 }

@@ -55,3 +55,13 @@ it('reports a failed write and keeps the count', async () => {
   expect(await screen.findByText('Your latest change wasn’t saved')).toBeOnTheScreen();
   expect(screen.getByLabelText('Catch count')).toHaveTextContent(/2/);
 });
+
+it('restores the count of an unchecked species with Undo', async () => {
+  setCatchCount('Anubis', 37);
+  const { user } = await renderApp('creatures/Anubis');
+  await user.press(screen.getByRole('checkbox', { name: 'Caught: Anubis' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Undo' }));
+
+  expect(screen.getByLabelText('Catch count')).toHaveTextContent(/37/);
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { requestConfirmation, showToast } from '../../../components/overlay/overlayStore';
 import { useActivePack } from '../../../context/PackContext';
 import { findRecord, getRecord } from '../../../data/records';
+import { useProgressStore } from '../../progress/progressStore';
 import { changeCatchCount, type Release } from '../changeCatchCount';
 
 /**
@@ -14,8 +15,7 @@ export function useCatchCountEditor(): (speciesId: string, count: number) => Pro
   const { t } = useTranslation();
   const { pack, texts } = useActivePack();
 
-  function confirmRelease(speciesId: string, { bases, teams }: Release): Promise<boolean> {
-    const name = texts.getName(getRecord(pack, 'creatures', speciesId));
+  function confirmRelease(name: string, { bases, teams }: Release): Promise<boolean> {
     const encounters = teams.map(({ encounterId }) => findRecord(pack, 'encounters', encounterId));
     const baseNames = bases.map((base) => base.name).join(', ');
     const bossNames = compact(encounters).map(texts.getName).join(', ');
@@ -31,11 +31,27 @@ export function useCatchCountEditor(): (speciesId: string, count: number) => Pro
     });
   }
 
-  return async (speciesId, count) => {
+  async function editCatchCount(speciesId: string, count: number): Promise<void> {
+    const name = texts.getName(getRecord(pack, 'creatures', speciesId));
+    const previousCount = useProgressStore.getState().creature[speciesId]?.count ?? 0;
     try {
-      await changeCatchCount(speciesId, count, (release) => confirmRelease(speciesId, release));
+      const result = await changeCatchCount(speciesId, count, (release) =>
+        confirmRelease(name, release),
+      );
+      // Checking the species again would restore a count of only 1.
+      if (result === 'changed' && count === 0 && previousCount > 1) {
+        showToast({
+          message: t('catches.cleared', { name }),
+          action: {
+            label: t('common.undo'),
+            onPress: () => editCatchCount(speciesId, previousCount),
+          },
+        });
+      }
     } catch {
       showToast({ tone: 'danger', message: t('storage.unsaved.title') });
     }
-  };
+  }
+
+  return editCatchCount;
 }
