@@ -5,7 +5,7 @@ import Stepper from '../../../components/Stepper';
 import { BORDER_WIDTH, SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { useIsNarrowScreen } from '../../breeding/hooks/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import type { WorkerGroup } from '../workCoverage';
 
