@@ -127,7 +127,7 @@ describe('the planner', () => {
     await user.press(getButton('Cancel'));
 
     expect(cancelSearch).toHaveBeenCalledTimes(1);
-    expect(screen.getByText('Search cancelled.')).toBeOnTheScreen();
+    expect(screen.getByText('Search canceled.')).toBeOnTheScreen();
   });
 
   it('restarts a cancelled search', async () => {
