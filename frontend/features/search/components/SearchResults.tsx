@@ -11,6 +11,7 @@ import TextLink from '../../../components/TextLink';
 import VirtualList from '../../../components/VirtualList';
 import { SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { type SearchKind, searchPack } from '../globalSearch';
 import { buildResultRows, type ResultRow } from '../resultRows';
 
@@ -25,12 +26,14 @@ const KIND_LABEL_KEYS = {
 
 type Props = {
   query: string;
+  onClear: () => void;
 };
 
-function SearchResults({ query }: Props) {
+function SearchResults({ query, onClear }: Props) {
   const { t } = useTranslation();
   const { pack, texts } = useActivePack();
   const [selectedKind, setSelectedKind] = useState<SearchKind>();
+  useAndroidBack(onClear);
   const groups = searchPack(pack, texts, query);
   // When the selected kind has no match for a new query, every group shows again.
   const selectedGroup = groups.find((group) => group.kind === selectedKind);

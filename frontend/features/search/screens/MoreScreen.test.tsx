@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { renderApp } from '../../../test/renderApp';
 import { setDone } from '../../progress/progressStore';
@@ -45,3 +46,14 @@ it('says what to search for when nothing matches', async () => {
 
   expect(await screen.findByText(/^Try the name of a creature/)).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  it('returns from the results to the hub on the back button', async () => {
+    const { user } = await renderApp('more');
+    await user.paste(screen.getByRole('searchbox'), 'anubis');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByRole('button', { name: /^Tech tree/ })).toBeOnTheScreen();
+  });
+}

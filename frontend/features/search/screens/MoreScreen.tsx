@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import SearchField from '../../../components/SearchField';
@@ -13,6 +13,7 @@ export default function MoreScreen() {
   const [query, setQuery] = useState('');
   // The field shows a keystroke before the results render.
   const deferredQuery = useDeferredValue(query).trim();
+  const clearQuery = useCallback(() => setQuery(''), []);
   useSearchIndexPreload();
 
   return (
@@ -20,7 +21,11 @@ export default function MoreScreen() {
       <Toolbar>
         <SearchField placeholder={t('search.placeholder')} value={query} onChangeText={setQuery} />
       </Toolbar>
-      {deferredQuery === '' ? <Hub /> : <SearchResults query={deferredQuery} />}
+      {deferredQuery === '' ? (
+        <Hub />
+      ) : (
+        <SearchResults query={deferredQuery} onClear={clearQuery} />
+      )}
     </TabScreen>
   );
 }

@@ -4,6 +4,7 @@ import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
 import SearchField from '../../../components/SearchField';
 import Toolbar from '../../../components/Toolbar';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { PROGRESS_KINDS, type ProgressKind } from '../../progress/progress';
 
 type Props = {
@@ -11,6 +12,7 @@ type Props = {
   onChangeQuery: (query: string) => void;
   selectedKind: ProgressKind;
   onSelectKind: (kind: ProgressKind) => void;
+  onClose: () => void;
 };
 
 export default function MissingSearchBar({
@@ -18,8 +20,10 @@ export default function MissingSearchBar({
   onChangeQuery,
   selectedKind,
   onSelectKind,
+  onClose,
 }: Props) {
   const { t } = useTranslation();
+  useAndroidBack(onClose);
 
   return (
     <Toolbar>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { renderApp } from '../../../test/renderApp';
 import { setCatchCount } from '../../progress/progressStore';
@@ -49,3 +50,14 @@ it.each([
     screen.getByRole('checkbox', { name: 'Caught: Anubis' }),
   ]);
 });
+
+if (Platform.OS === 'android') {
+  it('closes the search on the back button', async () => {
+    const { user } = await renderApp('tracker');
+    await user.press(screen.getByRole('button', { name: 'Search what’s missing' }));
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByText('Mark creatures as caught to begin')).toBeOnTheScreen();
+  });
+}

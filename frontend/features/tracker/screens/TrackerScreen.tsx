@@ -41,6 +41,7 @@ export default function TrackerScreen() {
           onChangeQuery={setQuery}
           selectedKind={kind}
           onSelectKind={setKind}
+          onClose={toggleSearch}
         />
       )}
       <VirtualList
