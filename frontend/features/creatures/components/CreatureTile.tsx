@@ -44,7 +44,8 @@ function CreatureTile({ creature }: Props) {
         </AppText>
         <CreaturePortrait creature={creature} size={68} />
         <View style={styles.labels}>
-          <AppText variant="smallBold" align="center">
+          {/* The name of a boss form includes its title, which has longer words. */}
+          <AppText variant={creature.isBoss ? 'captionBold' : 'smallBold'} align="center">
             {texts.getName(creature)}
           </AppText>
           <TileCaptions creature={creature} />
@@ -74,12 +75,12 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingTop: 20,
     paddingBottom: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.card,
   },
   number: { position: 'absolute', top: 6, left: 9 },
-  labels: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  labels: { flexGrow: 1, alignSelf: 'stretch' },
   elements: { flexDirection: 'row', gap: SPACING.xs, maxWidth: '100%' },
   checkbox: { position: 'absolute', top: 2, right: 2 },
 });

@@ -88,5 +88,5 @@ it('shows the level of a filtered work type on the tiles', async () => {
 
   await user.paste(screen.getByRole('searchbox'), 'anubis');
 
-  expect(screen.getByText('Transporting · 4')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Transporting · 4')).toBeOnTheScreen();
 });
