@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import Portrait from '../../../components/Portrait';
+import TonedPortrait from '../../../components/TonedPortrait';
 import {
   BOSS_BADGE_GLYPH,
   COLOR_VARIANT_BADGE_GLYPH,
 } from '../../../constants/glyphs/commonGlyphs';
 import { FALLBACK_SPECIES_GLYPH, SPECIES_GLYPHS } from '../../../constants/glyphs/speciesGlyphs';
 import { useActivePack } from '../../../context/PackContext';
-import { useTheme } from '../../../context/ThemeContext';
 import { getIconUris } from '../../../data/icons';
 import type { Creature } from '../../../data/schema/creature';
 import { getSpeciesId } from '../../../data/species';
@@ -24,24 +23,23 @@ type Props = {
 
 export default function CreaturePortrait({ creature, size = 44, isOnElementColor }: Props) {
   const { pack } = useActivePack();
-  const { colors, tones } = useTheme();
   const [firstElement = 'Normal', secondElement] = creature.elements;
-  const elementTone = tones[firstElement];
 
   return (
     <View>
-      <Portrait
+      <TonedPortrait
         glyph={SPECIES_GLYPHS[getBaseFormId(pack, creature)] ?? FALLBACK_SPECIES_GLYPH}
         imageUri={getIconUris(pack).creatures.get(getSpeciesId(creature))}
-        tone={isOnElementColor ? { ...elementTone, surface: colors.surface } : elementTone}
-        secondaryTone={secondElement && !isOnElementColor ? tones[secondElement] : undefined}
+        tone={firstElement}
+        secondaryTone={secondElement}
+        isOnTone={isOnElementColor}
         size={size}
       />
       {(creature.isBoss || isColorVariant(creature)) && (
         <View style={styles.badge}>
-          <Portrait
+          <TonedPortrait
             glyph={creature.isBoss ? BOSS_BADGE_GLYPH : COLOR_VARIANT_BADGE_GLYPH}
-            tone={tones.primary}
+            tone="primary"
             size={Math.round(size * BADGE_SCALE)}
           />
         </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import HubProgress from './HubProgress';
 import AppText from '../../../components/AppText';
@@ -16,10 +16,8 @@ import {
 } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import type { ProgressKind } from '../../progress/progress';
-
-/** In a narrower window, a heading such as "Technologien" would break inside the word. */
-const MIN_WIDTH_FOR_HEADING = 350;
 
 type Props = {
   screenName: HubScreenName;
@@ -32,8 +30,7 @@ export default function HubTile({ screenName, tone, progressKind }: Props) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const titleVariant = width / fontScale >= MIN_WIDTH_FOR_HEADING ? 'heading' : 'bodyBold';
+  const titleVariant = useIsNarrowScreen() ? 'bodyBold' : 'heading';
 
   return (
     <Touchable
