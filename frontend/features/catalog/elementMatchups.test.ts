@@ -1,5 +1,5 @@
-import { bundledPack } from '../../data/bundledPack';
 import { getDamageMultiplier } from './elementMatchups';
+import { bundledPack } from '../../data/bundledPack';
 
 const { elementChart } = bundledPack.getTable('rules');
 

@@ -1,5 +1,3 @@
-import { createGameTexts } from '../../data/gameTexts';
-import { createCreature, createPack } from '../../test/packFixtures';
 import {
   EMPTY_FILTERS,
   type IndexFilters,
@@ -7,6 +5,8 @@ import {
   queryIndex,
   sortCreatures,
 } from './indexQuery';
+import { createGameTexts } from '../../data/gameTexts';
+import { createCreature, createPack } from '../../test/packFixtures';
 
 const strongStats = { hp: 100, atk: 150, def: 100, speed: 500 };
 const creatures = [

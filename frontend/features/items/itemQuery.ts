@@ -1,8 +1,8 @@
-import { getItemRarity, type ItemRarity } from '../catalog/itemRarity';
 import type { ItemCategory } from '../../constants/game';
 import type { GameTexts } from '../../data/gameTexts';
 import { searchByName } from '../../data/nameSearch';
 import type { Item } from '../../data/schema/item';
+import { getItemRarity, type ItemRarity } from '../catalog/itemRarity';
 
 /** An item must match one value of every non-empty list. */
 export type ItemFilters = {

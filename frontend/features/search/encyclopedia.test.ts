@@ -10,14 +10,14 @@ import type { Structure, Technology } from '../../data/schema/technology';
 import { createI18n } from '../../locales/i18n';
 import { getDropSummary } from '../catalog/creatureLabels';
 import { getItemSummary, getQuantityLabel } from '../catalog/itemLabels';
-import { findDropSources, findOffers, findRecipes } from '../items/itemSources';
-import { getMaterialTotals } from '../items/materialTotals';
 import {
   findProductsByIngredient,
   findProductsBySchematic,
   findProductsByWorkbench,
 } from '../catalog/products';
 import { getRewardSummary, getTechnologySummary } from '../catalog/technologyLabels';
+import { findDropSources, findOffers, findRecipes } from '../items/itemSources';
+import { getMaterialTotals } from '../items/materialTotals';
 
 /** A text key, an id, an enum member, a template argument, a missing value or an empty label. */
 const RAW_TEXT = /^[a-z]+\.\w|_|::|[{}]|undefined|NaN|^$/;

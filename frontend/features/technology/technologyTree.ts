@@ -1,11 +1,11 @@
 import { groupBy } from 'es-toolkit';
 
-import { getRewards } from '../catalog/technologyRewards';
 import type { GameTexts } from '../../data/gameTexts';
 import { searchByName } from '../../data/nameSearch';
 import type { PackSource } from '../../data/packSource';
 import type { Technology } from '../../data/schema/technology';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
+import { getRewards } from '../catalog/technologyRewards';
 import type { Completion } from '../progress/completion';
 import type { Progress } from '../progress/progress';
 

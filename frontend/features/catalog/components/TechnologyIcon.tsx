@@ -1,9 +1,9 @@
-import { FALLBACK_STRUCTURE_GLYPH } from '../../../constants/glyphs/structureGlyphs';
-import { useActivePack } from '../../../context/PackContext';
-import type { Technology } from '../../../data/schema/technology';
 import ItemIcon from './ItemIcon';
 import StructureIcon from './StructureIcon';
 import TonedPortrait, { type PortraitAppearance } from '../../../components/TonedPortrait';
+import { FALLBACK_STRUCTURE_GLYPH } from '../../../constants/glyphs/structureGlyphs';
+import { useActivePack } from '../../../context/PackContext';
+import type { Technology } from '../../../data/schema/technology';
 import { isItem } from '../products';
 import { POINT_TONES } from '../technologyLabels';
 import { getRewards } from '../technologyRewards';

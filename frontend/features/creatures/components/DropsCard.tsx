@@ -6,8 +6,8 @@ import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import type { Creature } from '../../../data/schema/creature';
 import { useNumberFormat } from '../../../hooks/useNumberFormat';
-import { getDropSummary } from '../../catalog/creatureLabels';
 import ItemRow from '../../catalog/components/ItemRow';
+import { getDropSummary } from '../../catalog/creatureLabels';
 
 type Props = {
   creature: Creature;

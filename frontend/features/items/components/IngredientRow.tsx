@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import ItemRow from '../../catalog/components/ItemRow';
 import AppText from '../../../components/AppText';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import type { Ingredient } from '../../../data/schema/item';
+import ItemRow from '../../catalog/components/ItemRow';
 import { getQuantityLabel } from '../../catalog/itemLabels';
 
 type Props = {

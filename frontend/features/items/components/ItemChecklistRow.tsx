@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ItemRow from '../../catalog/components/ItemRow';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import WrapRow from '../../../components/WrapRow';
 import { useActivePack } from '../../../context/PackContext';
 import type { Item } from '../../../data/schema/item';
-import ProgressCheckbox from '../../progress/components/ProgressCheckbox';
-import { useIsDone } from '../../progress/progressStore';
+import ItemRow from '../../catalog/components/ItemRow';
 import { getRarityLabel } from '../../catalog/itemLabels';
 import { getItemTone } from '../../catalog/itemRarity';
+import ProgressCheckbox from '../../progress/components/ProgressCheckbox';
+import { useIsDone } from '../../progress/progressStore';
 
 type Props = {
   item: Item;

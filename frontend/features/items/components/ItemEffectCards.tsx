@@ -6,9 +6,9 @@ import type { Item } from '../../../data/schema/item';
 import { getAllSpecies } from '../../../data/species';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import { getNumberLabel } from '../../catalog/creatureLabels';
+import { findGrantedSkill } from '../../catalog/itemSkills';
 import EffectList from '../../skills/components/EffectList';
 import SkillRow from '../../skills/components/SkillRow';
-import { findGrantedSkill } from '../../catalog/itemSkills';
 
 type Props = {
   item: Item;

@@ -1,15 +1,15 @@
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import TonedPortrait from '../../../components/TonedPortrait';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
 import FilterChip from '../../../components/FilterChip';
 import IconWell from '../../../components/IconWell';
+import TonedPortrait from '../../../components/TonedPortrait';
 import { ITEM_CATEGORIES } from '../../../constants/game';
 import { ITEM_CATEGORY_GLYPHS } from '../../../constants/glyphs/itemGlyphs';
-import { EMPTY_ITEM_FILTERS, type ItemFilters } from '../itemQuery';
 import { ITEM_RARITIES, RARITY_TONES } from '../../catalog/itemRarity';
+import { EMPTY_ITEM_FILTERS, type ItemFilters } from '../itemQuery';
 
 const OPTION_ICON_SIZE = 36;
 

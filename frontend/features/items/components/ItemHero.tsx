@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import ItemIcon from '../../catalog/components/ItemIcon';
 import Badge from '../../../components/Badge';
 import DetailHero, { HERO_PORTRAIT_SIZE } from '../../../components/DetailHero';
 import { useActivePack } from '../../../context/PackContext';
 import type { Item } from '../../../data/schema/item';
+import ItemIcon from '../../catalog/components/ItemIcon';
 import { getRarityLabel } from '../../catalog/itemLabels';
 import { getItemTone } from '../../catalog/itemRarity';
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import OfferCard from './OfferCard';
-import PreviewCard from '../../catalog/components/PreviewCard';
 import RecipeCards from './RecipeCards';
 import Notice from '../../../components/Notice';
 import { useActivePack } from '../../../context/PackContext';
@@ -10,6 +9,7 @@ import type { Item } from '../../../data/schema/item';
 import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import { joinDetails } from '../../../utils/joinDetails';
 import CreatureRow from '../../catalog/components/CreatureRow';
+import PreviewCard from '../../catalog/components/PreviewCard';
 import { findFormQualifier, getDropSummary, getNumberLabel } from '../../catalog/creatureLabels';
 import { findDropSources, findOffers, findRanchProducers, findRecipes } from '../itemSources';
 

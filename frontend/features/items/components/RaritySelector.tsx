@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import ItemIcon from '../../catalog/components/ItemIcon';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Item } from '../../../data/schema/item';
+import ItemIcon from '../../catalog/components/ItemIcon';
 import { getRarityLabel } from '../../catalog/itemLabels';
 import { findRarityVariants } from '../../catalog/itemRarity';
 

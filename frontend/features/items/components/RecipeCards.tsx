@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import MaterialCalculator from './MaterialCalculator';
-import PreviewCard from '../../catalog/components/PreviewCard';
-import StructureRow from '../../catalog/components/StructureRow';
 import UnlockCard from './UnlockCard';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
@@ -12,6 +10,8 @@ import { BORDER_WIDTH } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import type { Recipe } from '../../../data/schema/item';
+import PreviewCard from '../../catalog/components/PreviewCard';
+import StructureRow from '../../catalog/components/StructureRow';
 
 type Props = {
   /** The alternative recipes of one item. */

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import ItemRow from '../../catalog/components/ItemRow';
 import Card from '../../../components/Card';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
-import ProgressCheckbox from '../../progress/components/ProgressCheckbox';
+import ItemRow from '../../catalog/components/ItemRow';
 import TechnologyRow from '../../catalog/components/TechnologyRow';
+import ProgressCheckbox from '../../progress/components/ProgressCheckbox';
 
 type Props = {
   techId?: string;

@@ -10,14 +10,14 @@ import { getResourceItemIds } from '../../../data/resources';
 import { openMap } from '../../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../../types/navigation';
 import GameDescription from '../../catalog/components/GameDescription';
+import ProductsCard from '../../catalog/components/ProductsCard';
+import { findProductsByIngredient, findProductsBySchematic } from '../../catalog/products';
 import DoneControl from '../../progress/components/DoneControl';
 import ItemEffectCards from '../components/ItemEffectCards';
 import ItemHero from '../components/ItemHero';
 import ItemSourceCards from '../components/ItemSourceCards';
 import ItemStatsCard from '../components/ItemStatsCard';
-import ProductsCard from '../../catalog/components/ProductsCard';
 import RaritySelector from '../components/RaritySelector';
-import { findProductsByIngredient, findProductsBySchematic } from '../../catalog/products';
 
 export default function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>) {
   const { t } = useTranslation();

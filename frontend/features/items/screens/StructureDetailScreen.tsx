@@ -7,11 +7,11 @@ import ScrollContent from '../../../components/ScrollContent';
 import { useActivePack } from '../../../context/PackContext';
 import { findRecord } from '../../../data/records';
 import type { ScreenProps } from '../../../types/navigation';
-import MaterialCalculator from '../components/MaterialCalculator';
 import ProductsCard from '../../catalog/components/ProductsCard';
 import StructureIcon, { STRUCTURE_TONE } from '../../catalog/components/StructureIcon';
-import UnlockCard from '../components/UnlockCard';
 import { findProductsByWorkbench } from '../../catalog/products';
+import MaterialCalculator from '../components/MaterialCalculator';
+import UnlockCard from '../components/UnlockCard';
 
 export default function StructureDetailScreen({ route }: ScreenProps<'StructureDetail'>) {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { getRecord } from '../../../data/records';
 import { joinDetails } from '../../../utils/joinDetails';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import EncounterRow from '../../catalog/components/EncounterRow';
-import { getFormLabel, getNumberLabel } from '../../catalog/creatureLabels';
 import ItemRow from '../../catalog/components/ItemRow';
 import StructureRow from '../../catalog/components/StructureRow';
-import SkillRow from '../../skills/components/SkillRow';
 import TechnologyRow from '../../catalog/components/TechnologyRow';
+import { getFormLabel, getNumberLabel } from '../../catalog/creatureLabels';
+import SkillRow from '../../skills/components/SkillRow';
 import type { SearchKind } from '../globalSearch';
 
 type Props = {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import TechnologyRow from '../../catalog/components/TechnologyRow';
 import Card from '../../../components/Card';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import type { Technology } from '../../../data/schema/technology';
 import EncounterRow from '../../catalog/components/EncounterRow';
+import TechnologyRow from '../../catalog/components/TechnologyRow';
 
 type Props = {
   technology: Technology;

@@ -1,6 +1,6 @@
-import TechnologyRow from '../../catalog/components/TechnologyRow';
 import type { Technology } from '../../../data/schema/technology';
 import PreviewCard from '../../catalog/components/PreviewCard';
+import TechnologyRow from '../../catalog/components/TechnologyRow';
 
 type Props = {
   title: string;

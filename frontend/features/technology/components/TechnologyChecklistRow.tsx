@@ -2,14 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import CostBadge from './CostBadge';
-import TechnologyRow from '../../catalog/components/TechnologyRow';
 import AppText from '../../../components/AppText';
 import WrapRow from '../../../components/WrapRow';
 import { useActivePack } from '../../../context/PackContext';
 import type { Technology } from '../../../data/schema/technology';
+import TechnologyRow from '../../catalog/components/TechnologyRow';
+import { getRewardSummary } from '../../catalog/technologyLabels';
 import ProgressCheckbox from '../../progress/components/ProgressCheckbox';
 import { useIsDone } from '../../progress/progressStore';
-import { getRewardSummary } from '../../catalog/technologyLabels';
 
 type Props = {
   technology: Technology;

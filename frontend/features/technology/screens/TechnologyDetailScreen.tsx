@@ -8,13 +8,13 @@ import { useActivePack } from '../../../context/PackContext';
 import { findRecord } from '../../../data/records';
 import type { ScreenProps } from '../../../types/navigation';
 import GameDescription from '../../catalog/components/GameDescription';
-import DoneControl from '../../progress/components/DoneControl';
 import ProductsCard from '../../catalog/components/ProductsCard';
-import RequirementsCard from '../components/RequirementsCard';
-import TechnologiesCard from '../components/TechnologiesCard';
 import TechnologyIcon from '../../catalog/components/TechnologyIcon';
 import { getCostLabel, POINT_TONES } from '../../catalog/technologyLabels';
 import { getRewards } from '../../catalog/technologyRewards';
+import DoneControl from '../../progress/components/DoneControl';
+import RequirementsCard from '../components/RequirementsCard';
+import TechnologiesCard from '../components/TechnologiesCard';
 
 export default function TechnologyDetailScreen({ route }: ScreenProps<'TechnologyDetail'>) {
   const { t } = useTranslation();

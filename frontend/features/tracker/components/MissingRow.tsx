@@ -6,10 +6,10 @@ import { getRecord } from '../../../data/records';
 import { getResourceItemIds } from '../../../data/resources';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import EncounterRow from '../../catalog/components/EncounterRow';
-import { getNumberLabel } from '../../catalog/creatureLabels';
 import ItemRow from '../../catalog/components/ItemRow';
-import type { ProgressKind } from '../../progress/progress';
 import TechnologyRow from '../../catalog/components/TechnologyRow';
+import { getNumberLabel } from '../../catalog/creatureLabels';
+import type { ProgressKind } from '../../progress/progress';
 
 type Props = {
   kind: ProgressKind;
