@@ -57,6 +57,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   storeEvents.removeAllListeners();
   iapMock.initConnection.mockResolvedValue(true);
+  iapMock.restorePurchases.mockResolvedValue();
   iapMock.purchaseUpdatedListener.mockImplementation((listener) =>
     addStoreListener('purchase', listener),
   );
@@ -135,6 +136,13 @@ it.each([
   await restoredPurchase?.finishTransaction();
 
   expect(iapMock.finishTransaction).toHaveBeenCalledWith({ purchase, isConsumable });
+});
+
+it('restores the known purchases if the App Store sync is cancelled', async () => {
+  iapMock.restorePurchases.mockRejectedValue(new Error('Request Canceled'));
+  iapMock.getAvailablePurchases.mockResolvedValue([createPurchase()]);
+
+  expect(await createDeviceBilling().restore()).toMatchObject([{ receipt: { productId: PRO } }]);
 });
 
 it(`lists an unconsumed tip but not a finished Pro purchase on ${Platform.OS}`, async () => {

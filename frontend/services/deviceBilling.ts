@@ -139,7 +139,9 @@ export function createDeviceBilling(): Billing {
 
     restore: async () => {
       await connectToStore();
-      await Iap.restorePurchases();
+      // It rejects if the user dismisses Apple's password prompt. StoreKit still lists the
+      // purchases that it had synced before.
+      await Iap.restorePurchases().catch(() => undefined);
       return convertPurchases(await Iap.getAvailablePurchases());
     },
 
