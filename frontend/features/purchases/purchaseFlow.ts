@@ -10,7 +10,7 @@ import { PRO_PRODUCT_ID, type ProductId, type StorePurchase } from '../../servic
 import type { Services } from '../../services/services';
 import { sendAuthorized, type Session } from '../account/sessionStore';
 
-/** `unconfirmed`: the backend gave no verdict, so the purchase is sent again later. */
+/** `unconfirmed`: the backend neither recorded nor refused the receipt, so it is resent later. */
 type ReceiptOutcome = 'recorded' | 'unconfirmed' | 'refused' | 'otherAccount';
 
 export type PurchaseOutcome =
@@ -52,7 +52,7 @@ async function recordPurchase(
   return 'recorded';
 }
 
-/** Records a paid purchase. Pro takes effect at once, and only a refusal takes it back. */
+/** Records a paid purchase. Pro takes effect at once, and only a refusal revokes it. */
 export async function deliverPurchase(
   services: Services,
   session: Session,
@@ -123,7 +123,7 @@ export async function restorePurchases(
   return outcomes[0] ?? 'nothingToRestore';
 }
 
-/** Resolves to whether a Pro purchase may still be waiting for the backend's verdict. */
+/** Resolves to whether a Pro purchase may still be unconfirmed. */
 async function deliverUnfinishedPurchases(services: Services, session: Session): Promise<boolean> {
   const purchases = await services.billing.listUnfinishedPurchases().catch(() => undefined);
   if (!purchases) {

@@ -18,3 +18,10 @@ export function openStoreSheet(): void {
 export function closeStoreSheet(): void {
   useStoreSheetStore.setState({ isOpen: false });
 }
+
+/** Shows `outcome` if the sheet still reports that a payment awaits approval. */
+export function replacePendingOutcome(outcome: PurchaseOutcome): void {
+  if (useStoreSheetStore.getState().outcome === 'pending') {
+    useStoreSheetStore.setState({ outcome });
+  }
+}

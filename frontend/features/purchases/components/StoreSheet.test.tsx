@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Services } from '../../../services/services';
 import { createFakeBackend, createRefusal, failWithoutReply } from '../../../test/fakeBackend';
@@ -89,6 +89,45 @@ it('delivers a pending payment when it is approved', async () => {
   await act(async () => billing.completePayment('hatchlore.pro'));
 
   expect(screen.getByText('You have Pro')).toBeOnTheScreen();
+});
+
+it('confirms a pending payment that is approved while the sheet is open', async () => {
+  const billing = createFakeBilling({ buyStatus: 'pending' });
+  const user = await openStore({ billing });
+  await user.press(screen.getByRole('button', PRO_BUTTON));
+  await screen.findByText(/^Your payment is waiting for approval/);
+
+  await act(async () => billing.completePayment('hatchlore.pro'));
+
+  expect(await screen.findByText('Purchase complete. Thank you!')).toBeOnTheScreen();
+});
+
+describe('while a purchase is running', () => {
+  function createStalledBilling() {
+    return { ...createFakeBilling(), buy: jest.fn(() => new Promise<never>(() => {})) };
+  }
+
+  it('ignores a second tap', async () => {
+    const billing = createStalledBilling();
+    await openStore({ billing });
+    const tipButton = screen.getByRole('button', TIP_BUTTON);
+
+    fireEvent.press(tipButton);
+    fireEvent.press(tipButton);
+    await waitFor(() => expect(tipButton).toBeDisabled());
+
+    expect(billing.buy).toHaveBeenCalledTimes(1);
+  });
+
+  it('disables buying in a reopened sheet', async () => {
+    const user = await openStore({ billing: createStalledBilling() });
+    await user.press(screen.getByRole('button', TIP_BUTTON));
+
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+    await user.press(screen.getByRole('button', { name: 'Store' }));
+
+    expect(await screen.findByRole('button', TIP_BUTTON)).toBeDisabled();
+  });
 });
 
 it('loads the prices again after a store failure', async () => {

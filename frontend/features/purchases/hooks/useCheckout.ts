@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -6,6 +6,8 @@ import type { ProductId } from '../../../services/billing';
 import { isCurrentSession, type Session } from '../../account/sessionStore';
 import { buyProduct, restorePurchases } from '../purchaseFlow';
 import { useStoreSheetStore } from '../storeSheetStore';
+
+const CHECKOUT_MUTATION_KEY = ['checkout'];
 
 /** The product to buy, or a restore. */
 type CheckoutAction = ProductId | 'restore';
@@ -20,7 +22,11 @@ export type Checkout = {
 export function useCheckout(session: Session): Checkout {
   const services = useServices();
   const isOffline = useIsOffline();
+  const queryClient = useQueryClient();
+  // Unlike `isPending`, this includes an action started before the sheet was reopened.
+  const isAnyActionRunning = useIsMutating({ mutationKey: CHECKOUT_MUTATION_KEY }) > 0;
   const { mutate, variables, isPending } = useMutation({
+    mutationKey: CHECKOUT_MUTATION_KEY,
     mutationFn: (action: CheckoutAction) =>
       action === 'restore'
         ? restorePurchases(services, session)
@@ -34,9 +40,16 @@ export function useCheckout(session: Session): Checkout {
     },
   });
 
+  function runAction(action: CheckoutAction): void {
+    // The buttons are disabled only on the next render, which a second tap can precede.
+    if (queryClient.isMutating({ mutationKey: CHECKOUT_MUTATION_KEY }) === 0) {
+      mutate(action);
+    }
+  }
+
   return {
-    runAction: mutate,
+    runAction,
     runningAction: isPending ? variables : undefined,
-    isDisabled: isPending || isOffline,
+    isDisabled: isAnyActionRunning || isOffline,
   };
 }

@@ -5,6 +5,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useSession, useSessionStore } from '../../account/sessionStore';
 import { clearEntitlement } from '../entitlementStore';
 import { deliverPurchase, syncEntitlement } from '../purchaseFlow';
+import { replacePendingOutcome } from '../storeSheetStore';
 
 export const ENTITLEMENT_QUERY_KEY = ['entitlement'];
 
@@ -25,7 +26,9 @@ export function useEntitlementSync(): void {
     if (!session) {
       return undefined;
     }
-    return services.billing.subscribe((purchase) => deliverPurchase(services, session, purchase));
+    return services.billing.subscribe(async (purchase) => {
+      replacePendingOutcome(await deliverPurchase(services, session, purchase));
+    });
   }, [services, session]);
 
   useEffect(() => {
