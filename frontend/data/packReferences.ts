@@ -1,7 +1,7 @@
 import { getElementNameKey, getWorkNameKey } from './gameTexts';
 import { ELEMENTS, WORK_TYPES } from '../constants/game';
 import type { Marker } from './schema/map';
-import type { Pack, PackTables } from './schema/pack';
+import type { Pack, PackTables, TextTable } from './schema/pack';
 import type { Effect, RankedEffect } from './schema/skill';
 
 const TARGET_TABLES = [
@@ -19,6 +19,7 @@ type Target = (typeof TARGET_TABLES)[number] | 'texts';
 /** The ids that one record names, by the table that must contain them. */
 type References = { [Name in Target]?: (string | undefined)[] };
 type ReferenceEntry = [source: string, references: References];
+type IdsByTarget = ReadonlyMap<string, ReadonlySet<string>>;
 
 function listMarkerReferences({ type, refId, nameKey }: Marker): References {
   switch (type) {
@@ -141,6 +142,12 @@ function* listWorldReferences(tables: PackTables): Generator<ReferenceEntry> {
   }
 }
 
+export function* listReferences(tables: PackTables): Generator<ReferenceEntry> {
+  yield* listCatalogReferences(tables);
+  yield* listCraftingReferences(tables);
+  yield* listWorldReferences(tables);
+}
+
 function collectUniqueIds(tableName: string, records: readonly { id: string }[]): Set<string> {
   const ids = new Set<string>();
   for (const { id } of records) {
@@ -152,24 +159,31 @@ function collectUniqueIds(tableName: string, records: readonly { id: string }[])
   return ids;
 }
 
-/** Throws if an id is duplicated, or if a record names an id or text key that the pack lacks. */
-export function assertReferencesResolve({ tables, locales }: Pack): void {
-  const idsByTarget = new Map<string, Set<string>>([['texts', new Set(Object.keys(locales.en))]]);
+/** Returns every id and text key that a record may name. Throws if an id is duplicated. */
+export function collectTargetIds(tables: PackTables, englishTexts: TextTable): IdsByTarget {
+  const idsByTarget = new Map([['texts', new Set(Object.keys(englishTexts))]]);
   for (const tableName of TARGET_TABLES) {
     idsByTarget.set(tableName, collectUniqueIds(tableName, tables[tableName]));
   }
+  return idsByTarget;
+}
 
-  const entries = [
-    ...listCatalogReferences(tables),
-    ...listCraftingReferences(tables),
-    ...listWorldReferences(tables),
-  ];
-  for (const [source, references] of entries) {
-    for (const [target, ids] of Object.entries(references)) {
-      const missingId = ids.find((id) => id !== undefined && !idsByTarget.get(target)?.has(id));
-      if (missingId !== undefined) {
-        throw new Error(`${source} refers to "${missingId}", which is not in ${target}`);
-      }
+export function assertEntryResolves(
+  [source, references]: ReferenceEntry,
+  idsByTarget: IdsByTarget,
+): void {
+  for (const [target, ids] of Object.entries(references)) {
+    const missingId = ids.find((id) => id !== undefined && !idsByTarget.get(target)?.has(id));
+    if (missingId !== undefined) {
+      throw new Error(`${source} refers to "${missingId}", which is not in ${target}`);
     }
+  }
+}
+
+/** Throws if an id is duplicated, or if a record names an id or text key that the pack lacks. */
+export function assertReferencesResolve({ tables, locales }: Pack): void {
+  const idsByTarget = collectTargetIds(tables, locales.en);
+  for (const entry of listReferences(tables)) {
+    assertEntryResolves(entry, idsByTarget);
   }
 }

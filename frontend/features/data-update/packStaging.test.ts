@@ -36,6 +36,7 @@ it.each([
   ['no creatures', { 'creatures.json': [] }, 'too_small'],
   ['a reference to a missing record', { 'skills.json': [] }, 'which is not in skills'],
   ['a text that is not a string', { 'locales/de.json': { key: 1 } }, 'expected string'],
+  ['a text table that is not an object', { 'locales/de.json': [] }, 'is not an object'],
   [
     'another version than announced',
     { 'manifest.json': { ...UPDATE_MANIFEST, version: '0.1' } },
