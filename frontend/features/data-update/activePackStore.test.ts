@@ -33,6 +33,15 @@ it('uses the installed pack after a relaunch', async () => {
   expect(pack.getTable('manifest').version).toBe('9.0.0.1');
 });
 
+it('reads no file of the installed pack at launch', async () => {
+  const packStorage = await installPack();
+  const reader = { ...(await packStorage.openPack(release.checksum)), readText: jest.fn() };
+
+  await relaunchApp({ ...packStorage, openPack: async () => reader });
+
+  expect(reader.readText).not.toHaveBeenCalled();
+});
+
 it('returns the same object for every read of a table', async () => {
   const pack = await relaunchApp(await installPack());
 

@@ -52,7 +52,7 @@ function revertToBundledPack(): void {
 }
 
 function activatePack(reader: PackReader, { installedAt }: DataPack): void {
-  // Tables are read while React renders, which is no time to update a store.
+  // Tables are read during rendering, when React forbids a store update.
   const handleDamage = (): void => queueMicrotask(revertToBundledPack);
   const pack = addPackFallback(createInstalledPack(reader), bundledPack, handleDamage);
   useActivePackStore.setState({ pack, installedAt });

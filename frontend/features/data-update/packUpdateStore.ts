@@ -4,6 +4,7 @@ import { switchToPack, useActivePackStore } from './activePackStore';
 import { verifyChecksum } from './packChecksum';
 import { downloadPack } from './packDownload';
 import { stagePack } from './packStaging';
+import { isRejectedRelease, recordInstallFailure } from './rejectedPackStore';
 import type { BackendClient } from '../../api/backendClient';
 import type { PackRelease } from '../../api/backendSchemas';
 import { convertToPackUpdateError, type PackUpdateFailure } from '../../data/PackUpdateError';
@@ -14,12 +15,13 @@ import type { Services } from '../../services/services';
 export type PackUpdate =
   | { step: 'idle' }
   | { step: 'checking' }
+  | { step: 'checkFailed' }
   | { step: 'upToDate' }
   | { step: 'available'; release: PackRelease }
   | { step: 'downloading'; progress: DownloadProgress; cancelDownload: () => void }
   | { step: 'installing' }
   | { step: 'installed' }
-  | { step: 'failed'; reason: PackUpdateFailure };
+  | { step: 'installFailed'; release: PackRelease; reason: PackUpdateFailure };
 
 /** The one update in progress. It continues when the user leaves Settings. */
 export const usePackUpdateStore = create<PackUpdate>(() => ({ step: 'idle' }));
@@ -39,13 +41,13 @@ function isNewRelease(release: PackRelease): boolean {
 }
 
 /**
- * Offers a release that the backend announced, and returns whether it is news to the user. The
- * backend repeats the announcement on every connection.
+ * Offers a release that the backend announced, and returns whether to notify the user. The backend
+ * repeats the announcement on every connection.
  */
 export function offerRelease(release: PackRelease): boolean {
   const update = usePackUpdateStore.getState();
-  const isOffered = update.step === 'available' && update.release.version === release.version;
-  if (isOffered || update.step === 'failed' || isUpdateRunning() || !isNewRelease(release)) {
+  const wasOffered = 'release' in update && update.release.version === release.version;
+  if (wasOffered || isUpdateRunning() || !isNewRelease(release) || isRejectedRelease(release)) {
     return false;
   }
   setUpdate({ step: 'available', release });
@@ -62,7 +64,7 @@ export async function checkForUpdate(backend: BackendClient): Promise<void> {
     const isAvailable = release !== undefined && isNewRelease(release);
     setUpdate(isAvailable ? { step: 'available', release } : { step: 'upToDate' });
   } catch {
-    setUpdate({ step: 'failed', reason: 'unreachable' });
+    setUpdate({ step: 'checkFailed' });
   }
 }
 
@@ -87,10 +89,31 @@ export async function installUpdate(packStorage: PackStorage, release: PackRelea
     await switchToPack(reader, release);
     setUpdate({ step: 'installed' });
   } catch (error) {
+    if (controller.signal.aborted) {
+      setUpdate({ step: 'available', release });
+      return;
+    }
     const { reason } = convertToPackUpdateError(error, 'storageFailed');
-    setUpdate(
-      controller.signal.aborted ? { step: 'available', release } : { step: 'failed', reason },
-    );
+    recordInstallFailure(release, reason);
+    setUpdate({ step: 'installFailed', release, reason });
+  }
+}
+
+/** Checks first, because a newer release may have replaced the one that failed. */
+export async function retryUpdate({ backend, packStorage }: Services): Promise<void> {
+  await checkForUpdate(backend);
+  const update = usePackUpdateStore.getState();
+  if (update.step === 'available') {
+    await installUpdate(packStorage, update.release);
+  }
+}
+
+function clearConnectionFailure(): void {
+  const update = usePackUpdateStore.getState();
+  if (update.step === 'checkFailed') {
+    setUpdate({ step: 'idle' });
+  } else if (update.step === 'installFailed' && update.reason === 'unreachable') {
+    setUpdate({ step: 'available', release: update.release });
   }
 }
 
@@ -102,10 +125,9 @@ export async function updateOnWifi({ network, backend, packStorage }: Services):
   }
   await checkForUpdate(backend);
   const update = usePackUpdateStore.getState();
-  if (update.step === 'available') {
+  if (update.step === 'available' && !isRejectedRelease(update.release)) {
     await installUpdate(packStorage, update.release);
-  } else if (update.step === 'failed') {
-    // The offline banner would be out of date by the time the user opens Settings.
-    setUpdate({ step: 'idle' });
   }
+  // The offline banner would be out of date by the time the user opens Settings.
+  clearConnectionFailure();
 }

@@ -13,7 +13,7 @@ export function showReleaseToast(
 ): void {
   async function downloadRelease(): Promise<void> {
     await installUpdate(packStorage, release);
-    if (usePackUpdateStore.getState().step === 'failed') {
+    if (usePackUpdateStore.getState().step === 'installFailed') {
       showToast({ tone: 'danger', message: t('dataUpdate.errors.title') });
     }
   }

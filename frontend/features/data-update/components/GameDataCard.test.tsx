@@ -83,6 +83,16 @@ it.each([
   expect(screen.getByText(BUNDLED_VERSION_TEXT)).toBeOnTheScreen();
 });
 
+it('retries an interrupted download with one tap', async () => {
+  const packStorage = createFakePackStorage(validArchive);
+  jest.spyOn(packStorage, 'downloadArchive').mockRejectedValueOnce(new Error('connection reset'));
+  const user = await downloadUpdate({ packStorage });
+
+  await user.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText(NEW_VERSION_TEXT)).toBeOnTheScreen();
+});
+
 it('updates by itself at launch on Wi-Fi', async () => {
   await renderApp('', { ...createUpdateServices(), network: wifiNetwork });
 

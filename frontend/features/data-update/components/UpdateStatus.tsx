@@ -28,7 +28,9 @@ export default function UpdateStatus() {
       );
     case 'downloading':
       return <DownloadProgressBar progress={update.progress} />;
-    case 'failed':
+    case 'checkFailed':
+      return <OfflineBanner />;
+    case 'installFailed':
       if (update.reason === 'unreachable') {
         return <OfflineBanner />;
       }
