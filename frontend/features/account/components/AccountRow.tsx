@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import AppText from '../../../components/AppText';
 import IconWell from '../../../components/IconWell';
 import ListRow from '../../../components/ListRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -15,7 +16,11 @@ export default function AccountRow() {
       variant="card"
       leading={<IconWell icon="person" tone="Dark" />}
       title={t('screens.Account')}
-      subtitle={session?.email ?? t('account.signIn')}
+      subtitle={
+        <AppText variant="small" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+          {session?.email ?? t('account.signIn')}
+        </AppText>
+      }
       onPress={() => navigation.navigate('Account')}
     />
   );

@@ -17,7 +17,7 @@ type Props = {
 };
 
 function createEmailFormSchema(t: TFunction) {
-  // The permissive pattern accepts non-Latin addresses. The backend has the final say.
+  // The permissive pattern accepts non-Latin addresses. The backend validates strictly.
   const addressSchema = z.email({
     pattern: z.regexes.unicodeEmail,
     error: t('account.email.invalid'),
