@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { commitStoreUpdates, createPersistedStore, createStoreUpdate } from './persistedStore';
+import {
+  commitStoreUpdates,
+  createPersistedStore,
+  createStoreUpdate,
+  overwriteStores,
+} from './persistedStore';
 import { useStorageStatus } from './storageStatus';
 import { StorageLimitError } from './validatedStorage';
 
@@ -16,6 +21,12 @@ async function launchStore(name = 'note') {
   });
   await store.hydrate();
   return store;
+}
+
+async function launchStoreWithFailedRead() {
+  await AsyncStorage.setItem(KEY, 'existing');
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('I/O error'));
+  return launchStore();
 }
 
 it('restores its state at the next launch', async () => {
@@ -64,9 +75,7 @@ it('backs up an unreadable value once over several launches', async () => {
 });
 
 it('does not write over a value whose read failed', async () => {
-  await AsyncStorage.setItem(KEY, 'existing');
-  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('I/O error'));
-  const store = await launchStore();
+  const store = await launchStoreWithFailedRead();
 
   await store.setState({ text: 'new' });
 
@@ -112,6 +121,26 @@ describe('commitStoreUpdates', () => {
     expect(store.getState().text).toBe('');
   });
 
+  it('does not write over a value whose read failed', async () => {
+    const store = await launchStoreWithFailedRead();
+
+    await expect(commitStoreUpdates([createStoreUpdate(store, { text: 'new' })])).rejects.toThrow(
+      'could not be read',
+    );
+
+    expect(await AsyncStorage.getItem(KEY)).toBe('existing');
+  });
+
+  it('clears the report of an earlier failed write', async () => {
+    const store = await launchStore();
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
+    await store.setState({ text: 'first' });
+
+    await commitStoreUpdates([createStoreUpdate(store, { text: 'second' })]);
+
+    expect(useStorageStatus.getState().unsavedKeys).toEqual([]);
+  });
+
   it('writes nothing when one value exceeds the size limit', async () => {
     const updates = [
       createStoreUpdate(await launchStore('first'), { text: 'small' }),
@@ -121,5 +150,15 @@ describe('commitStoreUpdates', () => {
     await expect(commitStoreUpdates(updates)).rejects.toThrow(StorageLimitError);
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+});
+
+describe('overwriteStores', () => {
+  it('replaces a value whose read failed', async () => {
+    const store = await launchStoreWithFailedRead();
+
+    await overwriteStores([createStoreUpdate(store, { text: 'imported' })]);
+
+    expect(store.getState().text).toBe('imported');
   });
 });

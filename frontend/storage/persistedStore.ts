@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import { reportSuccessfulWrite } from './storageStatus';
 import { createValidatedStorage, serializeStoredValue } from './validatedStorage';
 
 const KEY_PREFIX = 'hatchlore.';
@@ -24,6 +25,7 @@ export type StorePersistence<State = unknown> = {
   valueSchema: z.ZodType<StoredValue<State>>;
   getState: () => State;
   hydrate: () => Promise<void>;
+  isWriteBlocked: () => boolean;
 };
 
 export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & StorePersistence<State>;
@@ -38,18 +40,25 @@ export function createPersistedStore<State extends object>({
   initialState,
 }: StoreDefinition<State>): PersistedStore<State> {
   const valueSchema = z.object({ version: z.literal(version), state: schema });
+  const { isWriteBlocked, ...storage } = createValidatedStorage<State>(valueSchema);
   const useStore = create<State>()(
     persist(() => initialState, {
       name: KEY_PREFIX + name,
       version,
-      storage: createValidatedStorage<State>(valueSchema),
+      storage,
       skipHydration: true,
     }),
   );
   const hydrate = async (): Promise<void> => useStore.persist.rehydrate();
   storeHydrators.push(hydrate);
 
-  return Object.assign(useStore, { storeName: name, version, valueSchema, hydrate });
+  return Object.assign(useStore, {
+    storeName: name,
+    version,
+    valueSchema,
+    hydrate,
+    isWriteBlocked,
+  });
 }
 
 /** Loads every store from AsyncStorage. The app renders nothing until this resolves. */
@@ -79,10 +88,10 @@ export function getUpdatedState<State>(
 }
 
 /**
- * Replaces the state of several stores in one write. If validation or the write fails, it
- * rejects and no store changes.
+ * Replaces the state of several stores in one write, including values that could not be read. If
+ * validation or the write fails, it rejects and no store changes.
  */
-export async function commitStoreUpdates(updates: readonly StoreUpdate[]): Promise<void> {
+export async function overwriteStores(updates: readonly StoreUpdate[]): Promise<void> {
   const entries = updates.map(({ store, state }): [string, string] => {
     const key = KEY_PREFIX + store.storeName;
     return [
@@ -91,5 +100,18 @@ export async function commitStoreUpdates(updates: readonly StoreUpdate[]): Promi
     ];
   });
   await AsyncStorage.multiSet(entries);
+  entries.forEach(([key]) => reportSuccessfulWrite(key));
   await Promise.all(updates.map(({ store }) => store.hydrate()));
+}
+
+/**
+ * Like `overwriteStores`, for states that derive from the current ones. It also rejects if a store
+ * has a value that was neither read nor backed up, because the update would lose that value.
+ */
+export async function commitStoreUpdates(updates: readonly StoreUpdate[]): Promise<void> {
+  const blockedUpdate = updates.find(({ store }) => store.isWriteBlocked());
+  if (blockedUpdate) {
+    throw new Error(`store "${blockedUpdate.store.storeName}" has a value that could not be read`);
+  }
+  await overwriteStores(updates);
 }

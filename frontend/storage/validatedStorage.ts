@@ -29,10 +29,12 @@ async function backUpUnreadableText(key: string, text: string): Promise<void> {
   }
 }
 
+type ValidatedStorage<State> = PersistStorage<State> & { isWriteBlocked: () => boolean };
+
 /** Adapts AsyncStorage for zustand, validating on read and reporting every failure. */
 export function createValidatedStorage<State>(
   valueSchema: z.ZodType<StorageValue<State>>,
-): PersistStorage<State> {
+): ValidatedStorage<State> {
   // True while the key holds a value that was neither read nor backed up.
   let isWriteBlocked = false;
 
@@ -77,5 +79,7 @@ export function createValidatedStorage<State>(
     },
 
     removeItem: (key) => AsyncStorage.removeItem(key),
+
+    isWriteBlocked: () => isWriteBlocked,
   };
 }

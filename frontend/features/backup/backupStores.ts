@@ -1,7 +1,7 @@
 import {
-  commitStoreUpdates,
   createStoreUpdate,
   getUpdatedState,
+  overwriteStores,
   type StorePersistence,
   type StoreUpdate,
 } from '../../storage/persistedStore';
@@ -33,7 +33,7 @@ export async function restoreBackup(updates: readonly StoreUpdate[]): Promise<vo
     getUpdatedState(updates, useBasesStore),
     getUpdatedState(updates, useTeamsStore),
   );
-  await commitStoreUpdates([
+  await overwriteStores([
     ...updates.filter(({ store }) => store !== useProgressStore),
     createStoreUpdate(useProgressStore, progress),
   ]);
