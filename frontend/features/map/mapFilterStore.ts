@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { without } from 'es-toolkit';
 import { z } from 'zod';
 
 import { clearSubject } from './mapViewStore';
@@ -11,7 +11,7 @@ const mapFilterSchema = z.object({
   isBeatenHidden: z.boolean(),
 });
 
-type MapFilter = z.infer<typeof mapFilterSchema>;
+export type MapFilter = z.infer<typeof mapFilterSchema>;
 
 export const DEFAULT_MAP_FILTER: MapFilter = {
   markerTypes: DEFAULT_MARKER_TYPES,
@@ -31,6 +31,6 @@ export function updateMapFilter(changes: Partial<MapFilter>): void {
   clearSubject();
 }
 
-export function toggleMarkerType(type: MarkerType): void {
-  updateMapFilter({ markerTypes: xor(useMapFilterStore.getState().markerTypes, [type]) });
+export function removeMarkerType(type: MarkerType): void {
+  updateMapFilter({ markerTypes: without(useMapFilterStore.getState().markerTypes, type) });
 }

@@ -5,6 +5,7 @@ import type { Region } from '../../data/schema/map';
 /** One map unit is 100 cm, and the world origin is the centre of the map. */
 const WORLD_BOUNDS = { minX: -409_600, maxX: 409_600, minY: -409_600, maxY: 409_600 };
 const CENTER = { x: 4096, y: 4096 };
+const TOOLBAR_HEIGHT = 130;
 
 function createRegion(id: string, fields: Partial<Region> = {}): Region {
   return { id, nameKey: id, mapId: 'MainMap', x: 0, y: 0, zoomLevel: 1, ...fields };
@@ -17,7 +18,7 @@ function placeRegions(regions: Region[], unitsPerPoint: number, pins: Point[] = 
     { getName: (record) => record.nameKey },
   );
   const camera = { ...CENTER, unitsPerPoint };
-  return placeRegionLabels(labels, pins, camera, { width: 400, height: 800 });
+  return placeRegionLabels(labels, pins, camera, { width: 400, height: 800 }, TOOLBAR_HEIGHT);
 }
 
 it.each([
@@ -44,6 +45,11 @@ it('keeps the shorter of two names at one position', () => {
 
 it('moves a name out from under a pin', () => {
   expect(placeRegions([createRegion('Forest')], 4, [CENTER])).toMatchObject([{ shiftY: 28 }]);
+});
+
+it('omits a name that the toolbar would cover', () => {
+  // At this zoom, the region is 50 points from the top of the viewport.
+  expect(placeRegions([createRegion('Forest', { x: 140_000 })], 4)).toEqual([]);
 });
 
 it('omits the regions of another map', () => {

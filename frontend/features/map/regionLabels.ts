@@ -78,12 +78,16 @@ export function createRegionLabels(
   });
 }
 
-/** Returns the labels that belong to the camera's zoom and fit between the pins and each other. */
+/**
+ * Returns the labels that belong to the camera's zoom and fit between the pins and each other,
+ * below the `toolbarHeight` points at the top of the viewport.
+ */
 export function placeRegionLabels(
   labels: readonly RegionLabel[],
   pins: readonly Point[],
   camera: Camera,
   viewport: Size,
+  toolbarHeight: number,
 ): PlacedLabel[] {
   const { unitsPerPoint } = camera;
   function createBox(mapPoint: Point, width: number, height: number): Box {
@@ -91,7 +95,13 @@ export function placeRegionLabels(
     return { x, y, width, height };
   }
   const viewportBox = createBox(camera, viewport.width, viewport.height);
-  const occupiedBoxes = pins.map((pin) => createBox(pin, PIN_SIZE.width, PIN_SIZE.height));
+  const toolbarBox = {
+    ...viewportBox,
+    y: (toolbarHeight - viewport.height) / 2,
+    height: toolbarHeight,
+  };
+  const pinBoxes = pins.map((pin) => createBox(pin, PIN_SIZE.width, PIN_SIZE.height));
+  const occupiedBoxes = [toolbarBox, ...pinBoxes];
   const placedLabels: PlacedLabel[] = [];
 
   for (const label of labels) {

@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -9,18 +10,23 @@ import { MARKER_TYPES } from '../../../constants/game';
 import { SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { useNumberFormat } from '../../../hooks/useNumberFormat';
-import { toggleMarkerType, updateMapFilter, useMapFilterStore } from '../mapFilterStore';
+import type { MapFilter } from '../mapFilterStore';
 import { useMapViewStore } from '../mapViewStore';
 import { countMarkers } from '../markers';
 
 const ICON_SIZE = 34;
 
-export default function FilterOptions() {
+type Props = {
+  filter: MapFilter;
+  onChange: (filter: MapFilter) => void;
+};
+
+export default function FilterOptions({ filter, onChange }: Props) {
   const { t } = useTranslation();
   const { pack } = useActivePack();
   const { formatNumber } = useNumberFormat();
   const mapId = useMapViewStore((view) => view.mapId);
-  const { markerTypes, isBeatenHidden } = useMapFilterStore();
+  const { markerTypes, isBeatenHidden } = filter;
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -30,7 +36,7 @@ export default function FilterOptions() {
           label={t('map.hideBeaten')}
           leading={<IconWell icon="eye-off" tone="success" size={ICON_SIZE} />}
           isSelected={isBeatenHidden}
-          onPress={() => updateMapFilter({ isBeatenHidden: !isBeatenHidden })}
+          onPress={() => onChange({ ...filter, isBeatenHidden: !isBeatenHidden })}
         />
       </Card>
       <Card style={styles.group}>
@@ -42,7 +48,7 @@ export default function FilterOptions() {
             detail={formatNumber(countMarkers(pack, mapId, type))}
             leading={<MarkerTypeIcon type={type} size={ICON_SIZE} />}
             isSelected={markerTypes.includes(type)}
-            onPress={() => toggleMarkerType(type)}
+            onPress={() => onChange({ ...filter, markerTypes: xor(markerTypes, [type]) })}
           />
         ))}
       </Card>

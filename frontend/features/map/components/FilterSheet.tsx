@@ -11,7 +11,12 @@ import Sheet from '../../../components/Sheet';
 import Toolbar from '../../../components/Toolbar';
 import VirtualList from '../../../components/VirtualList';
 import { useActivePack } from '../../../context/PackContext';
-import { DEFAULT_MAP_FILTER, updateMapFilter } from '../mapFilterStore';
+import {
+  DEFAULT_MAP_FILTER,
+  type MapFilter,
+  updateMapFilter,
+  useMapFilterStore,
+} from '../mapFilterStore';
 import type { MapSubject } from '../mapView';
 import { showSubject } from '../mapViewStore';
 import { searchSubjects } from '../subjectSearch';
@@ -26,10 +31,20 @@ export default function FilterSheet({ mode, onClose }: Props) {
   const { t } = useTranslation();
   const { pack, texts } = useActivePack();
   const [query, setQuery] = useState('');
+  const appliedFilter = useMapFilterStore();
+  const [draftFilter, setDraftFilter] = useState<MapFilter>();
   const isSearching = mode === 'search' || query.trim() !== '';
 
-  function selectSubject(subject: MapSubject) {
+  // Applying a filter can index thousands of markers, which is too slow to repeat for each checkbox.
+  function closeSheet() {
+    if (draftFilter) {
+      updateMapFilter(draftFilter);
+    }
     onClose();
+  }
+
+  function selectSubject(subject: MapSubject) {
+    closeSheet();
     showSubject(pack, subject);
   }
 
@@ -38,9 +53,9 @@ export default function FilterSheet({ mode, onClose }: Props) {
       <Button
         label={t('map.reset')}
         variant="secondary"
-        onPress={() => updateMapFilter(DEFAULT_MAP_FILTER)}
+        onPress={() => setDraftFilter(DEFAULT_MAP_FILTER)}
       />
-      <Button label={t('common.done')} onPress={onClose} />
+      <Button label={t('common.done')} onPress={closeSheet} />
     </ButtonRow>
   );
 
@@ -49,7 +64,7 @@ export default function FilterSheet({ mode, onClose }: Props) {
       title={t('common.showOnMap')}
       layout="list"
       footer={!isSearching && footer}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <Toolbar>
         <SearchField
@@ -71,7 +86,7 @@ export default function FilterSheet({ mode, onClose }: Props) {
           )}
         />
       ) : (
-        <FilterOptions />
+        <FilterOptions filter={draftFilter ?? appliedFilter} onChange={setDraftFilter} />
       )}
     </Sheet>
   );

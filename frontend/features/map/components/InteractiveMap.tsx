@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import MapCanvas from './MapCanvas';
 import MarkerPopup from './MarkerPopup';
@@ -9,11 +8,8 @@ import { SPACING } from '../../../constants/theme';
 import { getFreeAreaOffset, type Size } from '../camera';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useMapView } from '../hooks/useMapView';
+import { useViewportPadding } from '../hooks/useViewportPadding';
 import { HOME_BOUNDS } from '../mapView';
-
-// The usual heights of the controls, with room for half a marker.
-const TOOLBAR_CLEARANCE = 132;
-const CARD_CLEARANCE = 230;
 
 type Props = {
   viewport: Size;
@@ -21,13 +17,8 @@ type Props = {
 
 /** One map with its camera, and the controls that float over its lower edge. */
 export default function InteractiveMap({ viewport }: Props) {
-  const insets = useSafeAreaInsets();
   const { mapId, subject, selectedMarker, targetBounds } = useMapView();
-  const padding = {
-    top: insets.top + TOOLBAR_CLEARANCE,
-    bottom: subject || selectedMarker ? CARD_CLEARANCE : SPACING.xxl,
-    horizontal: targetBounds ? SPACING.xxl : SPACING.sm,
-  };
+  const padding = useViewportPadding();
   const camera = useMapCamera(targetBounds ?? HOME_BOUNDS[mapId], viewport, padding);
 
   return (

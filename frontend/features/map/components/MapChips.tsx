@@ -6,7 +6,7 @@ import ChipBar from '../../../components/ChipBar';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import { useMapView } from '../hooks/useMapView';
-import { toggleMarkerType, updateMapFilter, useMapFilterStore } from '../mapFilterStore';
+import { removeMarkerType, updateMapFilter, useMapFilterStore } from '../mapFilterStore';
 import { clearSubject } from '../mapViewStore';
 
 type ActiveFilter = { label: string; onRemove: () => void };
@@ -25,7 +25,7 @@ export default function MapChips() {
     }
     const typeFilters = markerTypes.map((type) => ({
       label: t(`map.types.${type}`),
-      onRemove: () => toggleMarkerType(type),
+      onRemove: () => removeMarkerType(type),
     }));
     const beatenFilter = {
       label: t('map.hideBeaten'),

@@ -11,6 +11,7 @@ import type { WorldMap } from '../../../data/schema/map';
 import type { Size } from '../camera';
 import type { Point } from '../coordinates';
 import type { MapCamera } from '../hooks/useMapCamera';
+import { useViewportPadding } from '../hooks/useViewportPadding';
 import {
   createRegionLabels,
   LABEL_HEIGHT,
@@ -29,11 +30,12 @@ type Props = {
 export default function RegionLabelLayer({ worldMap, pins, camera, viewport }: Props) {
   const { pack, texts } = useActivePack();
   const { labelSurface } = getMapColors(useTheme());
+  const padding = useViewportPadding();
   const labels = useMemo(
     () => createRegionLabels(pack.getTable('regions'), worldMap, texts),
     [pack, worldMap, texts],
   );
-  const placedLabels = placeRegionLabels(labels, pins, camera.settledCamera, viewport);
+  const placedLabels = placeRegionLabels(labels, pins, camera.settledCamera, viewport, padding.top);
 
   return placedLabels.map(({ label, shiftY }) => (
     <MapAnchor

@@ -13,7 +13,7 @@ import { isMarkerBeaten, listMarkers } from '../markers';
 export function useClusterIndex(): ClusterIndex {
   const { pack } = useActivePack();
   const { worldMap, mapId, subject } = useMapView();
-  // Deferring lets a checkbox respond before thousands of markers are indexed.
+  // Deferring lets the sheet or chip disappear before thousands of markers are indexed.
   const { markerTypes, isBeatenHidden } = useDeferredValue(useMapFilterStore());
   const hiddenBossRecords = useProgressStore((progress) =>
     isBeatenHidden ? progress.boss : EMPTY_PROGRESS.boss,

@@ -5,6 +5,7 @@ import { MARKER_TYPES } from '../../../constants/game';
 import { renderMap } from '../../../test/renderMap';
 import { setDone, useProgressStore } from '../../progress/progressStore';
 import { updateMapFilter } from '../mapFilterStore';
+import * as markerClusters from '../markerClusters';
 
 const ANUBIS_ENCOUNTER_ID = 'field:81_1_grass_FBOSS_14';
 
@@ -112,8 +113,21 @@ describe('filter', () => {
     await user.press(screen.getByRole('button', { name: 'Map filters' }));
 
     await user.press(screen.getByRole('checkbox', { name: /Hide beaten/ }));
+    await user.press(screen.getByRole('button', { name: 'Done' }));
 
     expect(towerPin).not.toBeOnTheScreen();
+  });
+
+  it('indexes the markers once for several changes in the sheet', async () => {
+    const { user } = await renderMap();
+    await user.press(screen.getByRole('button', { name: 'Map filters' }));
+    const indexSpy = jest.spyOn(markerClusters, 'createClusterIndex');
+
+    await user.press(screen.getByRole('checkbox', { name: /Merchants/ }));
+    await user.press(screen.getByRole('checkbox', { name: /Dungeons/ }));
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(indexSpy).toHaveBeenCalledTimes(1);
   });
 
   it('removes a marker type with its chip', async () => {
