@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { type ColorName, TEXT_VARIANTS } from '../constants/theme';
+import { type ColorName, MAX_FONT_SCALE, TEXT_VARIANTS } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 
 type Props = TextProps & {
@@ -20,7 +20,7 @@ export default function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

@@ -5,6 +5,7 @@ import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import { RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const DEFAULT_ICONS = {
   muted: 'information-circle',
@@ -25,6 +26,7 @@ type Props = {
 /** An inline explanation, warning or error. */
 export default function Notice({ tone = 'muted', icon, title, message, children }: Props) {
   const { surface, text: color } = useTheme().tones[tone];
+  useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
 
   return (
     <View

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import AppTextInput from './AppTextInput';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import { FONTS, RADIUS, SPACING, TEXT_VARIANTS } from '../constants/theme';
+import { RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 
 const MAX_QUERY_LENGTH = 100;
@@ -18,16 +19,15 @@ type Props = {
 
 export default function SearchField({ placeholder, value, onChangeText, autoFocus, style }: Props) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
 
   return (
     <View style={[styles.field, { backgroundColor: colors.surfaceMuted }, style]}>
       <Icon name="search" size={18} />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        placeholderTextColor={colors.textMuted}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
@@ -35,8 +35,7 @@ export default function SearchField({ placeholder, value, onChangeText, autoFocu
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        style={[styles.input, { color: colors.text }]}
+        style={styles.input}
       />
       {value !== '' && (
         <IconButton
@@ -56,14 +55,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.control,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    paddingHorizontal: SPACING.sm,
-    fontFamily: FONTS.regular,
-    fontSize: TEXT_VARIANTS.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { minHeight: 48, paddingHorizontal: SPACING.sm },
 });

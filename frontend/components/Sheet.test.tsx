@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { renderApp } from '../test/renderApp';
 import { requestConfirmation } from './overlay/overlayStore';
@@ -30,4 +31,13 @@ it('stays open when the back button cancels a dialog above it', async () => {
 
   expect(handleAnswer).toHaveBeenCalledWith(false);
   expect(sheetTitle).toBeOnTheScreen();
+});
+
+it.each(['creatures/Anubis', 'about'])('closes when the link %s opens a screen', async (path) => {
+  const sheetTitle = await openSortSheet();
+  const handleLink = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+
+  await act(async () => handleLink?.({ url: `hatchlore://${path}` }));
+
+  expect(sheetTitle).not.toBeOnTheScreen();
 });

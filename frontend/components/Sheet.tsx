@@ -10,13 +10,14 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import { RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useScreenBlur } from '../hooks/useScreenBlur';
 import OverlayHost from './overlay/OverlayHost';
 import { cancelConfirmation } from './overlay/overlayStore';
 import { useSheetMotion } from './useSheetMotion';
 
 type Props = {
   title: string;
-  /** Called by the close button, the backdrop, a downward drag and Android's back button. */
+  /** Called by the close button, the backdrop, a downward drag, Android back and navigation. */
   onClose: () => void;
   /** `list` fills the screen and leaves padding and scrolling to a `VirtualList` child. */
   layout?: 'content' | 'list';
@@ -34,6 +35,8 @@ export default function Sheet({ title, onClose, layout = 'content', footer, chil
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { dragGesture, panelStyle } = useSheetMotion(onClose);
+  // A native modal would stay above the screen that a row or a deep link opens.
+  useScreenBlur(onClose);
 
   function handleBackPress() {
     const wasDialogOpen = cancelConfirmation();
@@ -52,7 +55,12 @@ export default function Sheet({ title, onClose, layout = 'content', footer, chil
     >
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
         <OverlayHost>
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            // The keyboard covers the bottom inset, which the panel pads itself.
+            keyboardVerticalOffset={-insets.bottom}
+            style={styles.fill}
+          >
             <Pressable
               aria-hidden
               tabIndex={-1}

@@ -39,9 +39,11 @@ export default function Stepper({ label, value, min, max, onChange, buttonTone }
       >
         <IconWell icon="remove" tone={buttonTone} size={WELL_SIZE} />
       </Touchable>
-      <AppText variant="bodyBold" align="center" aria-live="polite" style={styles.value}>
-        {formatNumber(value)}
-      </AppText>
+      <View aria-live="polite" collapsable={false} style={styles.value}>
+        <AppText variant="bodyBold" align="center">
+          {formatNumber(value)}
+        </AppText>
+      </View>
       <Touchable
         aria-label={t('common.increase', { label })}
         disabled={value >= max}

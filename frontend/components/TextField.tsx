@@ -1,18 +1,13 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
-import {
-  BORDER_WIDTH,
-  FONTS,
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  SPACING,
-  TEXT_VARIANTS,
-} from '../constants/theme';
+import AppTextInput, { type AppTextInputProps } from './AppTextInput';
+import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
-export type TextFieldProps = TextInputProps & {
+export type TextFieldProps = AppTextInputProps & {
   label: string;
   /** Shown under the field while there is no error. */
   hint?: string;
@@ -21,7 +16,6 @@ export type TextFieldProps = TextInputProps & {
   labelDetail?: string;
   /** A control inside the field, such as a reveal button. */
   accessory?: ReactNode;
-  ref?: Ref<TextInput>;
 };
 
 export default function TextField({
@@ -35,9 +29,10 @@ export default function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.textMuted : colors.border;
+  useAnnouncement(error);
 
   return (
     <View style={styles.container}>
@@ -60,10 +55,8 @@ export default function TextField({
           },
         ]}
       >
-        <TextInput
+        <AppTextInput
           aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -73,12 +66,7 @@ export default function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[
-            styles.input,
-            inputProps.multiline && styles.multiline,
-            { color: colors.text },
-            style,
-          ]}
+          style={[styles.input, inputProps.multiline && styles.multiline, style]}
         />
         {accessory}
       </View>
@@ -106,15 +94,6 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.control,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.md,
-    fontFamily: FONTS.regular,
-    fontSize: TEXT_VARIANTS.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md },
   multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 });

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +19,7 @@ function RowGap() {
 /** A FlashList with the screen gutter, row spacing and keyboard behaviour of every list. */
 export default function VirtualList<Row>({ scrollResetKey, ...listProps }: Props<Row>) {
   const listRef = useRef<FlashListRef<Row>>(null);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -97,6 +97,9 @@ export const DARK_THEME: Theme = {
 
 export const FONTS = { regular: 'Nunito_600SemiBold', bold: 'Nunito_800ExtraBold' };
 
+/** The limit on the system's text size setting. */
+export const MAX_FONT_SCALE = 2;
+
 export const TEXT_VARIANTS = {
   title: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 40 },
   subtitle: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 30 },

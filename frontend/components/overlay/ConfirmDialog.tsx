@@ -1,16 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Keyboard,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -25,13 +19,13 @@ export default function ConfirmDialog({ confirmation }: Props) {
   const { title, message, confirmLabel, resolve } = confirmation;
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useAnnouncement(title);
 
   useEffect(() => {
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
     const subscription = BackHandler.addEventListener('hardwareBackPress', cancelConfirmation);
     return () => subscription.remove();
-  }, [title]);
+  }, []);
 
   return (
     <View

@@ -46,6 +46,7 @@ export default function Toast({ toast }: Props) {
 
   return (
     <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
       style={[
         styles.container,
         { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },

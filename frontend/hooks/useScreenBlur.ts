@@ -1,0 +1,9 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+
+/** Calls `onBlur` when the enclosing screen loses focus. Outside a navigator it does nothing. */
+export function useScreenBlur(onBlur: () => void): void {
+  const navigation = use(NavigationContext);
+
+  useEffect(() => navigation?.addListener('blur', () => onBlur()), [navigation, onBlur]);
+}
