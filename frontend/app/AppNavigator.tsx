@@ -6,7 +6,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { linking } from './linking';
@@ -39,6 +39,7 @@ export default function AppNavigator() {
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const tabWidth = useWindowDimensions().width / TABS.length;
 
   return (
     <NavigationContainer linking={linking} theme={createNavigationTheme(theme)}>
@@ -49,7 +50,8 @@ export default function AppNavigator() {
           tabBarInactiveTintColor: theme.colors.textMuted,
           tabBarLabelPosition: 'below-icon',
           tabBarAllowFontScaling: false,
-          tabBarLabelStyle: styles.tabLabel,
+          // The label extends through the tab's padding, which would truncate long translations.
+          tabBarLabelStyle: [styles.tabLabel, { width: tabWidth, maxWidth: tabWidth }],
           tabBarIconStyle: TAB_ICON_SIZE,
           tabBarStyle: [
             styles.tabBar,

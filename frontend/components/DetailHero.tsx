@@ -2,18 +2,14 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from './AppText';
+import { getHeroTitleLayout } from './heroTitleLayout';
 import WrapRow from './WrapRow';
-import { RADIUS, SPACING, TEXT_VARIANTS, type ToneName } from '../constants/theme';
+import { RADIUS, SPACING, type ToneName } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 
 export const HERO_PORTRAIT_SIZE = 104;
-/** A longer title drops to the smaller size, to avoid breaking inside a word. */
-const MAX_LARGE_TITLE_LENGTH = 10;
 const MAX_TITLE_FONT_SCALE = 1.3;
-const CHARACTER_WIDTH_EM = 0.58;
-/** Latin and Cyrillic only, because Thai and CJK text wraps without spaces. */
-const UNBREAKABLE_WORDS = /[A-Za-z\u00C0-\u04FF]+/g;
 const OVERSCROLL_HEIGHT = 600;
 
 type Props = {
@@ -26,36 +22,30 @@ type Props = {
   children?: ReactNode;
 };
 
-function estimateLongestWordWidth(text: string, fontSize: number): number {
-  const wordLengths = text.match(UNBREAKABLE_WORDS)?.map((word) => word.length) ?? [0];
-  return Math.max(...wordLengths) * CHARACTER_WIDTH_EM * fontSize;
-}
-
 /** The tinted top of a detail screen: the first child of `ScrollContent`. It tints the header too. */
 export default function DetailHero({ tone, portrait, overline, title, children }: Props) {
   const navigation = useAppNavigation();
   const { surface, text } = useTheme().tones[tone];
-  const { fontScale } = useWindowDimensions();
-  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title';
-  const fontSize = TEXT_VARIANTS[titleVariant].fontSize * Math.min(fontScale, MAX_TITLE_FONT_SCALE);
-  // With this basis, the labels wrap under the portrait if a word does not fit beside it.
-  const flexBasis = estimateLongestWordWidth(title, fontSize);
+  const { width, fontScale } = useWindowDimensions();
+  const labelsWidth = width - HERO_PORTRAIT_SIZE - 3 * SPACING.lg;
+  const titleScale = Math.min(fontScale, MAX_TITLE_FONT_SCALE);
+  const { variant, isStacked } = getHeroTitleLayout(title, labelsWidth / titleScale);
 
   useLayoutEffect(() => {
     navigation.setOptions({ title, headerTitle: '', headerStyle: { backgroundColor: surface } });
   }, [navigation, surface, title]);
 
   return (
-    <View style={[styles.hero, { backgroundColor: surface }]}>
+    <View style={[styles.hero, isStacked && styles.stackedHero, { backgroundColor: surface }]}>
       <View style={[styles.overscroll, { backgroundColor: surface }]} />
       {portrait}
-      <View style={[styles.labels, { flexBasis }]}>
+      <View style={isStacked ? styles.stackedLabels : styles.labels}>
         <AppText variant="smallBold" style={{ color: text }}>
           {overline}
         </AppText>
         <AppText
           role="heading"
-          variant={titleVariant}
+          variant={variant}
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}
         >
@@ -70,10 +60,8 @@ export default function DetailHero({ tone, portrait, overline, title, children }
 const styles = StyleSheet.create({
   hero: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.lg,
-    rowGap: SPACING.sm,
+    gap: SPACING.lg,
     marginHorizontal: -SPACING.lg,
     marginTop: -SPACING.sm,
     paddingHorizontal: SPACING.lg,
@@ -81,6 +69,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
   },
+  stackedHero: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.sm },
   // Fills the gap under the header while iOS bounces the content down.
   overscroll: {
     position: 'absolute',
@@ -89,6 +78,7 @@ const styles = StyleSheet.create({
     right: 0,
     height: OVERSCROLL_HEIGHT,
   },
-  labels: { flexGrow: 1, flexShrink: 1 },
+  labels: { flex: 1 },
+  stackedLabels: { alignSelf: 'stretch' },
   title: { marginBottom: SPACING.xs },
 });
