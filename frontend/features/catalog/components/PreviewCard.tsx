@@ -1,11 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import RecordListSheet, { type RecordList, type RecordRow } from './RecordListSheet';
 import Card from '../../../components/Card';
 import TextLink from '../../../components/TextLink';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 const PREVIEW_ROW_COUNT = 5;
 
@@ -14,11 +13,7 @@ type Props<Row> = RecordList<Row>;
 /** The first rows of a list, with a link to all of them. It renders nothing for an empty list. */
 export default function PreviewCard<Row extends RecordRow>({ title, rows, renderRow }: Props<Row>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  // The sheet is a modal, so it would cover the screen that one of its rows opens.
-  useEffect(() => navigation.addListener('blur', () => setIsSheetOpen(false)), [navigation]);
 
   if (rows.length === 0) {
     return null;
