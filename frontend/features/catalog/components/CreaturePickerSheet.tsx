@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import NoResults from '../../../components/NoResults';
 import SearchField from '../../../components/SearchField';
 import Sheet from '../../../components/Sheet';
 import Toolbar from '../../../components/Toolbar';
 import VirtualList from '../../../components/VirtualList';
-import WrapRow from '../../../components/WrapRow';
+import { SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import type { Creature } from '../../../data/schema/creature';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -65,11 +66,11 @@ export default function CreaturePickerSheet({
             creature={creature}
             subtitle={renderSubtitle ? renderSubtitle(creature) : getDefaultSubtitle(creature)}
             value={
-              <WrapRow>
+              <View style={styles.elements}>
                 {creature.elements.map((element) => (
                   <ElementBadge key={element} element={element} isLabelHidden />
                 ))}
-              </WrapRow>
+              </View>
             }
             onPress={() => onSelect(creature)}
           />
@@ -78,3 +79,7 @@ export default function CreaturePickerSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  elements: { gap: SPACING.xs },
+});
