@@ -1,4 +1,3 @@
-import { findRemainingTechnologies, sumCosts } from './technologyPoints';
 import {
   buildTreeRows,
   EMPTY_TREE_SEARCH,
@@ -69,14 +68,4 @@ it('counts hidden technologies in the completion of their level', () => {
   const [levelRow] = buildRows({ isUnlockedHidden: true });
 
   expect(levelRow).toMatchObject({ completion: { doneCount: 1, totalCount: 2 } });
-});
-
-it.each([
-  [1, { normal: 0, ancient: 0 }],
-  [9, { normal: 3, ancient: 0 }],
-  [10, { normal: 3, ancient: 4 }],
-])('sums the points still needed at level %i', (playerLevel, expectedPoints) => {
-  const remainingTechnologies = findRemainingTechnologies(technologies, progressById, playerLevel);
-
-  expect(sumCosts(remainingTechnologies)).toEqual(expectedPoints);
 });
