@@ -26,7 +26,7 @@ test.describe('from a boss to a counter, its chain and the missing parent', () =
   });
 
   test('the map shows the spawns of the parent', async ({ page }) => {
-    await expect(page).toHaveURL(/\/map\?creatureId=HadesBird/);
+    await expect(page.getByRole('button', { name: /^Helzephyr Lv\./ })).toBeVisible();
   });
 
   test('the More tab returns to the boss', async ({ page }) => {
@@ -41,5 +41,7 @@ test('an encounter links to its boss on the map', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Show on map', exact: true }).click();
 
-  await expect(page).toHaveURL(/\/map\?encounterId=tower%3AGrassBoss/);
+  await expect(
+    page.getByRole('button', { name: /^Zoe & Grizzbolt · Tower boss/, expanded: true }),
+  ).toBeVisible();
 });
