@@ -30,7 +30,7 @@ const FAR_WEIGHT = 0.05;
 /** How strongly the spawners of one biome are present in each cell. */
 export type BiomeDensity = { biome: Biome; density: Grid };
 
-export function getSpawnerBiome(spawnerName: string): Biome {
+function getSpawnerBiome(spawnerName: string): Biome {
   return SPAWNER_NAME_PATTERNS.find(([pattern]) => pattern.test(spawnerName))?.[1] ?? DEFAULT_BIOME;
 }
 
