@@ -1,10 +1,16 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// The preset ends a native animation on a timer, which makes the tab view update outside act().
+jest
+  .mocked(NativeModules.NativeAnimatedModule.startAnimatingNode)
+  .mockImplementation(() => undefined);
 
 jest.mock(
   'react-native-safe-area-context',
