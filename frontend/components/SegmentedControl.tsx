@@ -34,6 +34,7 @@ export default function SegmentedControl<Value extends string>({
               <AppText
                 variant="smallBold"
                 align="center"
+                maxFontSizeMultiplier={1.3}
                 color={isSelected ? 'onPrimary' : 'textMuted'}
               >
                 {label}
@@ -58,7 +59,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: SPACING.xs,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control - 3,
   },
 });
