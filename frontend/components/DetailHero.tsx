@@ -1,8 +1,9 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { use, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from './AppText';
 import { getHeroTitleLayout } from './heroTitleLayout';
+import { IsScrolledContext } from './scrollState';
 import WrapRow from './WrapRow';
 import { RADIUS, SPACING, type ToneName } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
@@ -30,10 +31,11 @@ export default function DetailHero({ tone, portrait, overline, title, children }
   const labelsWidth = width - HERO_PORTRAIT_SIZE - 3 * SPACING.lg;
   const titleScale = Math.min(fontScale, MAX_TITLE_FONT_SCALE);
   const { variant, isStacked } = getHeroTitleLayout(title, labelsWidth / titleScale);
+  const headerTitle = use(IsScrolledContext) ? title : '';
 
   useLayoutEffect(() => {
-    navigation.setOptions({ title, headerTitle: '', headerStyle: { backgroundColor: surface } });
-  }, [navigation, surface, title]);
+    navigation.setOptions({ title, headerTitle, headerStyle: { backgroundColor: surface } });
+  }, [navigation, surface, title, headerTitle]);
 
   return (
     <View style={[styles.hero, isStacked && styles.stackedHero, { backgroundColor: surface }]}>

@@ -1,6 +1,7 @@
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { IsScrolledContext, useScrollState } from './scrollState';
 import { SPACING } from '../constants/theme';
 
 /** Leaves room for a field's error and the button under it. */
@@ -10,13 +11,18 @@ type Props = Pick<ScrollViewProps, 'children' | 'refreshControl'>;
 
 /** The scrolling body of a detail or form screen. It keeps the focused field above the keyboard. */
 export default function ScrollContent({ children, refreshControl }: Props) {
+  const { isScrolled, handleScroll } = useScrollState();
+
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      onScroll={handleScroll}
     >
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <IsScrolledContext value={isScrolled}>{children}</IsScrolledContext>
+      </View>
     </KeyboardAwareScrollView>
   );
 }

@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IsScrolledContext, useScrollState } from './scrollState';
 import { SPACING } from '../constants/theme';
 
 const DISABLED_POSITION_ANCHORING = { disabled: true };
@@ -19,6 +20,7 @@ function RowGap() {
 /** A FlashList with the screen gutter, row spacing and keyboard behaviour of every list. */
 export default function VirtualList<Row>({ scrollResetKey, ...listProps }: Props<Row>) {
   const listRef = useRef<FlashListRef<Row>>(null);
+  const { isScrolled, handleScroll } = useScrollState();
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -26,16 +28,19 @@ export default function VirtualList<Row>({ scrollResetKey, ...listProps }: Props
   }, [scrollResetKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      ItemSeparatorComponent={RowGap}
-      contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      // Anchoring would follow a visible row to its new position after a sort or filter change.
-      maintainVisibleContentPosition={DISABLED_POSITION_ANCHORING}
-      {...listProps}
-    />
+    <IsScrolledContext value={isScrolled}>
+      <FlashList
+        ref={listRef}
+        ItemSeparatorComponent={RowGap}
+        contentContainerStyle={styles.content}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        // Anchoring would follow a visible row to its new position after a sort or filter change.
+        maintainVisibleContentPosition={DISABLED_POSITION_ANCHORING}
+        onScroll={handleScroll}
+        {...listProps}
+      />
+    </IsScrolledContext>
   );
 }
 
