@@ -20,7 +20,7 @@ export type StackParamList = {
   BreedNow: undefined;
   SavedChains: undefined;
   SavedChainDetail: { chainId: string };
-  Roster: undefined;
+  Roster: { creatureId?: string } | undefined;
   Items: undefined;
   ItemDetail: { itemId: string };
   StructureDetail: { structureId: string };
