@@ -112,8 +112,10 @@ describe('while a purchase is running', () => {
     await openStore({ billing });
     const tipButton = screen.getByRole('button', TIP_BUTTON);
 
-    fireEvent.press(tipButton);
-    fireEvent.press(tipButton);
+    await act(async () => {
+      fireEvent.press(tipButton);
+      fireEvent.press(tipButton);
+    });
     await waitFor(() => expect(tipButton).toBeDisabled());
 
     expect(billing.buy).toHaveBeenCalledTimes(1);
