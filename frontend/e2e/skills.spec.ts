@@ -23,3 +23,13 @@ test('a creature leads to the figures of its partner skill at the top level', as
 
   await expect(page.getByText('+200')).toBeVisible();
 });
+
+test('a narrow phone filters skills by kind with chips', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.goto('/skills');
+
+  await page.getByRole('radio', { name: 'Partner' }).click();
+
+  await expect(page.getByText('Aegis Shield')).toBeVisible();
+  await expect(page.getByText('Abnormal')).toBeHidden();
+});

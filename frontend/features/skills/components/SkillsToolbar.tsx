@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import SkillKindSelector from './SkillKindSelector';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
 import SearchField from '../../../components/SearchField';
-import SegmentedControl from '../../../components/SegmentedControl';
 import Toolbar from '../../../components/Toolbar';
-import { SKILL_KINDS } from '../../../constants/game';
 import ElementFilterChip from '../../catalog/components/ElementFilterChip';
 import type { SkillQuery } from '../skillQuery';
 
@@ -16,10 +15,6 @@ type Props = {
 
 export default function SkillsToolbar({ query, onChange }: Props) {
   const { t } = useTranslation();
-  const kindOptions: { value: SkillQuery['kind']; label: string }[] = [
-    { value: 'all', label: t('common.all') },
-    ...SKILL_KINDS.map((kind) => ({ value: kind, label: t(`skills.kinds.${kind}`) })),
-  ];
 
   return (
     <Toolbar>
@@ -28,9 +23,8 @@ export default function SkillsToolbar({ query, onChange }: Props) {
         value={query.text}
         onChangeText={(text) => onChange({ ...query, text })}
       />
-      <SegmentedControl
-        options={kindOptions}
-        selectedValue={query.kind}
+      <SkillKindSelector
+        selectedKind={query.kind}
         onChange={(kind) => onChange({ ...query, kind })}
       />
       <ChipBar>
