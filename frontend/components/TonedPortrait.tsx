@@ -1,5 +1,5 @@
-import type { GlyphName } from '../assets/glyphs.generated';
 import Portrait from './Portrait';
+import type { GlyphName } from '../assets/glyphs.generated';
 import type { ToneName } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 

@@ -4,8 +4,8 @@ import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import EncounterRow from '../../catalog/components/EncounterRow';
-import { getNumberLabel } from '../../catalog/creatureLabels';
 import ItemRow from '../../catalog/components/ItemRow';
+import { getNumberLabel } from '../../catalog/creatureLabels';
 import type { MapSubject } from '../mapView';
 
 type Props = {
