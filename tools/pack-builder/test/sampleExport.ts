@@ -2,7 +2,6 @@
 import { ELEMENTS, WORK_TYPES } from '@hatchlore/frontend/constants/game';
 import { PNG } from 'pngjs';
 
-import { GAME_SETTINGS_PATH } from '../tables/rules';
 import {
   createComboRow,
   createItemRow,
@@ -12,6 +11,7 @@ import {
   createWorldMapRow,
 } from './exportRows';
 import { createDataTableFile, createTextTableFiles } from './tableFiles';
+import { GAME_SETTINGS_PATH } from '../tables/rules';
 
 const EMPTY_TABLE_NAMES = [
   'activeSkills',
