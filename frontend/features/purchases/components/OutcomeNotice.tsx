@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import Notice from '../../../components/Notice';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { PurchaseOutcome } from '../purchaseFlow';
 
 const OUTCOME_TONES = {
@@ -10,6 +9,8 @@ const OUTCOME_TONES = {
   restored: 'success',
   nothingToRestore: 'muted',
   pending: 'muted',
+  unreachable: 'warning',
+  unconfirmed: 'warning',
   failed: 'danger',
   refused: 'danger',
   otherAccount: 'danger',
@@ -24,20 +25,20 @@ export default function OutcomeNotice({ outcome }: Props) {
   // The offline message says to try again, which after a payment would mean paying twice.
   const message =
     outcome === 'unreachable' ? t('common.offline.message') : t(`store.outcomes.${outcome}`);
+  const tone = OUTCOME_TONES[outcome];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  // `Notice` announces the danger tone itself.
+  useAnnouncement(tone === 'danger' ? undefined : message);
 
   if (outcome === 'unreachable' || outcome === 'unconfirmed') {
     return (
       <Notice
-        tone="warning"
+        tone={tone}
         icon="cloud-offline"
         title={t('common.offline.title')}
         message={message}
       />
     );
   }
-  return <Notice tone={OUTCOME_TONES[outcome]} message={message} />;
+  return <Notice tone={tone} message={message} />;
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Services } from '../../../services/services';
 import { createFakeBackend, createRefusal, failWithoutReply } from '../../../test/fakeBackend';
@@ -58,6 +59,16 @@ it.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(screen.getByRole('button', PRO_BUTTON)).toBeEnabled();
+});
+
+it('announces a failed purchase once', async () => {
+  const user = await openStore({ billing: createFakeBilling({ buyStatus: 'failed' }) });
+  const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await user.press(screen.getByRole('button', PRO_BUTTON));
+  await screen.findByText(/^The purchase didn’t go through/);
+
+  expect(announceMock).toHaveBeenCalledTimes(1);
 });
 
 it('says that a payment is safe when the backend is unreachable', async () => {
