@@ -1,4 +1,5 @@
-import { screen, type userEvent, within } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, screen, type userEvent, within } from '@testing-library/react-native';
 
 import { type FakeGameServer, startFakeGameServer } from '../../../dev/game-server/fakeGameServer';
 import { renderConsole } from '../../../test/renderConsole';
@@ -23,6 +24,9 @@ async function pressDialogButton(dialogTitle: string, name: string) {
 function getPostRequests() {
   return gameServer.state.requests.filter(({ method }) => method === 'POST');
 }
+
+// The refresh that follows an action can finish after the test's last query.
+beforeAll(() => notifyManager.setNotifyFunction(act));
 
 beforeEach(async () => {
   gameServer = await startFakeGameServer();
