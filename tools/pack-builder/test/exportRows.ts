@@ -1,10 +1,12 @@
 import { WORK_TYPES } from '@hatchlore/frontend/constants/game';
 
-function fillColumns(columns: string[], value: unknown) {
+type Columns = Record<string, unknown>;
+
+function fillColumns(columns: string[], value: unknown): Columns {
   return Object.fromEntries(columns.map((column) => [column, value]));
 }
 
-export function createMonsterRow(tribe: string, columns: object) {
+export function createMonsterRow(tribe: string, columns: object): Columns {
   return {
     ...fillColumns(['IsBoss', 'IsTowerBoss', 'IsRaidBoss', 'IgnoreCombi', 'Nocturnal'], false),
     ...fillColumns(['OverrideNameTextID', 'OverridePartnerSkillNameTextID'], 'None'),
@@ -24,7 +26,7 @@ export function createMonsterRow(tribe: string, columns: object) {
   };
 }
 
-export function createItemRow(columns: object = {}) {
+export function createItemRow(columns: object = {}): Columns {
   return {
     ...fillColumns(['OverrideName', 'WazaID', 'PassiveSkillName'], 'None'),
     ...fillColumns(['PassiveSkillName2', 'PassiveSkillName3', 'PassiveSkillName4'], 'None'),
@@ -38,7 +40,7 @@ export function createItemRow(columns: object = {}) {
   };
 }
 
-export function createRecipeRow(productId: string, materialId: string) {
+export function createRecipeRow(productId: string, materialId: string): Columns {
   return {
     Product_Id: productId,
     Product_Count: 1,
@@ -48,7 +50,7 @@ export function createRecipeRow(productId: string, materialId: string) {
   };
 }
 
-export function createComboRow(parentA: string, parentB: string, child: string) {
+export function createComboRow(parentA: string, parentB: string, child: string): Columns {
   return {
     ParentTribeA: parentA,
     ParentTribeB: parentB,
@@ -58,7 +60,7 @@ export function createComboRow(parentA: string, parentB: string, child: string) 
   };
 }
 
-export function createSpawnerRow(monsterId: string, columns: object) {
+export function createSpawnerRow(monsterId: string, columns: object): Columns {
   return {
     SpawnerName: 'green_A',
     Weight: 1,
@@ -70,7 +72,7 @@ export function createSpawnerRow(monsterId: string, columns: object) {
   };
 }
 
-export function createWorldMapRow(min: number, max: number) {
+export function createWorldMapRow(min: number, max: number): Columns {
   return {
     landScapeRealPositionMin: { X: min, Y: min },
     landScapeRealPositionMax: { X: max, Y: max },
