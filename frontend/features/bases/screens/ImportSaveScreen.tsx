@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import ScrollContent from '../../../components/ScrollContent';
 import { MAX_IMPORT_FILE_MEGABYTES } from '../../../config/limits';
 import { useServices } from '../../../context/ServicesContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import ImportInstructions from '../components/ImportInstructions';
 import ImportPreview from '../components/ImportPreview';
 import { readSummaryFile, type SummaryFileResult } from '../import/readSummaryFile';
@@ -15,14 +16,11 @@ export default function ImportSaveScreen() {
   const { t } = useTranslation();
   const { files } = useServices();
   const [file, setFile] = useState<SummaryFileResult | { status: 'reading' }>();
+  useAnnouncement(file?.status === 'rejected' ? t('saveImport.errors.title') : undefined);
 
   async function pickFile() {
     setFile({ status: 'reading' });
-    const result = await readSummaryFile(files);
-    setFile(result);
-    if (result.status === 'rejected') {
-      AccessibilityInfo.announceForAccessibility(t('saveImport.errors.title'));
-    }
+    setFile(await readSummaryFile(files));
   }
 
   if (file?.status === 'read') {
