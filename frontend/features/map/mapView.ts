@@ -1,7 +1,7 @@
 import { findBounds, type Point, projectSpawnPositions, projectToMap } from './coordinates';
 import { listCreatureMarkers, listSpawnMapIds } from './creatureSources';
 import { getWorldMap, listMarkersOfType, listSpawners } from './markers';
-import { listCreatureSpawns } from './spawns';
+import { listCreatureSpawns, mergeLevelRanges } from './spawns';
 import { MAP_IDS, type MapId } from '../../constants/game';
 import type { PackSource } from '../../data/packSource';
 import { findRecord, getRecord } from '../../data/records';
@@ -51,6 +51,14 @@ function chooseMapId(pack: PackSource, subject: MapSubject): MapId {
   return spawnMapId ?? MAP_IDS.find(hasMarkers) ?? DEFAULT_MAP_VIEW.mapId;
 }
 
+/** Chooses the day, unless the species' lowest-level spawns appear only at night. */
+function chooseTimeOfDay(pack: PackSource, speciesId: string, mapId: MapId): TimeOfDay {
+  const spawners = listSpawners(pack, mapId);
+  const getMinLevel = (timeOfDay: TimeOfDay): number =>
+    mergeLevelRanges(listCreatureSpawns(spawners, speciesId, timeOfDay))?.minLevel ?? Infinity;
+  return getMinLevel('night') < getMinLevel('day') ? 'night' : 'day';
+}
+
 function listSubjectPoints(pack: PackSource, subject: MapSubject, mapId: MapId): Point[] {
   const { bounds } = getWorldMap(pack, mapId);
   const spawners = subject.table === 'creatures' ? listSpawners(pack, mapId) : [];
@@ -67,13 +75,12 @@ export function createSubjectView(
   subject: MapSubject,
   mapId: MapId = chooseMapId(pack, subject),
 ): MapView {
-  const daySpawns = listCreatureSpawns(listSpawners(pack, mapId), subject.id, 'day');
   const [encounterMarker] =
     subject.table === 'encounters' ? listSubjectMarkers(pack, subject, mapId) : [];
   return {
     mapId,
     subject,
-    timeOfDay: daySpawns.length > 0 ? 'day' : 'night',
+    timeOfDay: chooseTimeOfDay(pack, subject.id, mapId),
     selectedMarkerId: encounterMarker?.id,
     targetBounds: findBounds(listSubjectPoints(pack, subject, mapId)),
   };

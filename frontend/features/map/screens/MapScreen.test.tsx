@@ -78,6 +78,12 @@ describe('creature', () => {
     expect(screen.getByText('Only at night')).toBeOnTheScreen();
   });
 
+  it('opens on the night if its lowest-level spawns are nocturnal', async () => {
+    await renderMap('?creatureId=HadesBird');
+
+    expect(screen.getByRole('tab', { name: 'Night' })).toBeSelected();
+  });
+
   it('names its sources if it has no overworld spawn', async () => {
     await renderMap('?creatureId=Bastet_Ice');
 
