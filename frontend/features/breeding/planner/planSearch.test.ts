@@ -161,6 +161,19 @@ describe('the choice of route', () => {
     );
   });
 
+  it('stays under 200 eggs for a small roster whose only male has three extra passives', () => {
+    const roster = [
+      createIndividual('PlantSlime_Flower', 'female', ['P', 'W', 'X']),
+      createIndividual('Alpaca', 'female', ['A', 'S', 'T', 'U']),
+      createIndividual('Serpent', 'male', ['B', 'P', 'Q', 'R']),
+      createIndividual('NegativeKoala', 'female', ['C', 'V']),
+    ];
+
+    const steps = findSteps(roster, 'StuffedShark', ['A', 'B', 'C']);
+
+    expect(getTotalEggCount(steps)).toBeLessThan(200);
+  });
+
   it.each([
     ['CatMage_Fire', 'FoxMage', 'CatMage'],
     ['FoxMage_Dark', 'CatMage', 'FoxMage'],
@@ -196,9 +209,21 @@ describe('the choice of route', () => {
 
     expect(findResult(roster, 'CaptainPenguin_Black', ['A']).kind).toBe('plan');
   });
+
+  it('falls back to the thorough search when the fast one finds no route to a large goal', () => {
+    const passiveIds = ['A', 'B', 'C'];
+    const roster = [
+      createIndividual('JetDragon', 'male', passiveIds),
+      createIndividual('ChickenPal', 'female', passiveIds),
+    ];
+    const minIvs = { hp: 90, atk: 90, def: 90 };
+
+    expect(findResult(roster, 'CaptainPenguin_Black', passiveIds, minIvs).kind).toBe('plan');
+  });
 });
 
 describe.each([
+  { rosterSize: 12, targetId: 'Serpent', passiveCount: 4, minIvs: {} },
   { rosterSize: 100, targetId: 'Anubis', passiveCount: 4, minIvs: {} },
   { rosterSize: 100, targetId: 'CatMage_Fire', passiveCount: 3, minIvs: {} },
   { rosterSize: 200, targetId: 'Suzaku', passiveCount: 3, minIvs: { hp: 80, atk: 90 } },

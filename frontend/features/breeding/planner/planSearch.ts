@@ -15,7 +15,7 @@ import {
 } from './routeMap';
 import { clusterSpecies, groupSpeciesByDistance, listScarceSpecies } from './speciesClusters';
 import { StepCosts } from './StepCosts';
-import { countTraits, getGoalTraits } from './traits';
+import { countTraits, getGoalTraits, type TraitMask } from './traits';
 import type { Individual } from '../../roster/individual';
 import type { BreedingTable, Species } from '../breedingTable';
 import type { IncrementalSearch } from '../incrementalSearch';
@@ -49,6 +49,19 @@ const RESOLUTION_BY_TRAIT_COUNT: Record<number, Resolution> = {
   6: { bredWidth: 6, ownedWidth: 12, dilutionStep: 4 },
   7: { bredWidth: 3, ownedWidth: 4, dilutionStep: 4 },
 };
+
+const MAX_THOROUGH_SPECIES_COUNT = 25;
+/** With more traits, the thorough search takes about eight times as long as the fast one. */
+const MAX_THOROUGH_TRAIT_COUNT = 5;
+
+/** A small roster has few routes, and the second best can cost several times the best. */
+function prefersThoroughSearch(owned: readonly OwnedCandidate[], goalTraits: TraitMask): boolean {
+  const speciesCount = new Set(owned.map(({ species }) => species)).size;
+  return (
+    speciesCount <= MAX_THOROUGH_SPECIES_COUNT &&
+    countTraits(goalTraits) <= MAX_THOROUGH_TRAIT_COUNT
+  );
+}
 
 function listCarriers(owned: readonly OwnedCandidate[], passiveId: string): OwnedCandidate[] {
   return owned.filter(({ individual }) => individual.passiveIds.includes(passiveId));
@@ -99,13 +112,15 @@ function* searchFinalChild(
   }
 
   const scarceSpecies = listScarceSpecies(target);
-  const finalChild = yield* runSearch(scarceSpecies, { allowsOverlap: false });
-  // Clustering or the ban on overlap can remove every route. The slower second search
+  if (!prefersThoroughSearch(owned, goalTraits)) {
+    const finalChild = yield* runSearch(scarceSpecies, { allowsOverlap: false });
+    if (finalChild) {
+      return finalChild;
+    }
+  }
+  // Clustering or the ban on overlap can remove every route. The thorough search is slower, but
   // preserves one route for each passive.
-  return (
-    finalChild ??
-    (yield* runSearch([...scarceSpecies, ...carrierRoutes.flat()], { allowsOverlap: true }))
-  );
+  return yield* runSearch([...scarceSpecies, ...carrierRoutes.flat()], { allowsOverlap: true });
 }
 
 /** Searches for the route from the roster to the target and goal with the fewest expected eggs. */
