@@ -10,6 +10,14 @@ it('marks the species of a new individual caught', () => {
   expect(useProgressStore.getState().creature.Anubis).toMatchObject({ done: true, count: 1 });
 });
 
+it('marks the corrected species of an edited individual caught', () => {
+  saveIndividual(anubis);
+
+  saveIndividual({ ...anubis, creatureId: 'SheepBall' });
+
+  expect(useProgressStore.getState().creature.SheepBall?.done).toBe(true);
+});
+
 it('keeps an existing catch count', () => {
   setCatchCount('Anubis', 7);
 

@@ -12,21 +12,18 @@ export const useRosterStore = createPersistedStore({
 });
 
 /**
- * Replaces the individual with the same id, or adds it and marks its species caught. Returns
+ * Replaces the individual with the same id or adds it, and marks its species caught. Returns
  * false, and changes nothing, if the roster is full.
  */
 export function saveIndividual(individual: Individual): boolean {
   const { individuals } = useRosterStore.getState();
-  if (individuals.some(({ id }) => id === individual.id)) {
-    useRosterStore.setState({
-      individuals: individuals.map((other) => (other.id === individual.id ? individual : other)),
-    });
-    return true;
-  }
-  if (individuals.length >= MAX_ROSTER_SIZE) {
+  const nextIndividuals = individuals.some(({ id }) => id === individual.id)
+    ? individuals.map((other) => (other.id === individual.id ? individual : other))
+    : [...individuals, individual];
+  if (nextIndividuals.length > MAX_ROSTER_SIZE) {
     return false;
   }
-  useRosterStore.setState({ individuals: [...individuals, individual] });
+  useRosterStore.setState({ individuals: nextIndividuals });
   if (!useProgressStore.getState().creature[individual.creatureId]?.done) {
     setCatchCount(individual.creatureId, 1);
   }
