@@ -1,24 +1,25 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import ParentPairRow from './ParentPairRow';
+import ParentPairSheet from './ParentPairSheet';
 import Card from '../../../components/Card';
 import TextLink from '../../../components/TextLink';
 import { BORDER_WIDTH, SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { getRecord } from '../../../data/records';
-import { openBreeding, useAppNavigation } from '../../../hooks/useAppNavigation';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import { getNumberLabel } from '../../catalog/creatureLabels';
 import type { BreedableChild } from '../parentPairs';
 
-/** A missing species with the first owned pair that produces it. */
+/** A missing species with the first owned pair that produces it, and a link to the others. */
 export default function BreedableChildCard({ childId, pairs }: BreedableChild) {
   const { t } = useTranslation();
-  const { pack } = useActivePack();
+  const { pack, texts } = useActivePack();
   const { colors } = useTheme();
-  const navigation = useAppNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const child = getRecord(pack, 'creatures', childId);
   const [firstPair] = pairs;
 
@@ -28,14 +29,23 @@ export default function BreedableChildCard({ childId, pairs }: BreedableChild) {
         creature={child}
         subtitle={getNumberLabel(t, child)}
         controls={
-          <TextLink
-            label={t('breeding.pairCount', { count: pairs.length })}
-            onPress={() => openBreeding(navigation, { mode: 'parents', creatureId: childId })}
-          />
+          pairs.length > 1 && (
+            <TextLink
+              label={t('breeding.pairCount', { count: pairs.length })}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          )
         }
       />
       <View style={[styles.divider, { backgroundColor: colors.border }]} />
       {firstPair && <ParentPairRow pair={firstPair} />}
+      {isSheetOpen && (
+        <ParentPairSheet
+          title={t('breeding.cardTitle', { name: texts.getName(child) })}
+          pairs={pairs}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Card>
   );
 }

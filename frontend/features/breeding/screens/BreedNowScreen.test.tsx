@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/renderApp';
 import { setCatchCount } from '../../progress/progressStore';
@@ -10,6 +10,15 @@ it('lists the missing child of two caught species', async () => {
   await renderApp('breed-now');
 
   expect(screen.getByText('Teafant')).toBeOnTheScreen();
+});
+
+it('lists as many pairs as the link of a child counts', async () => {
+  ['SheepBall', 'ChickenPal', 'CuteFox'].forEach((speciesId) => setCatchCount(speciesId, 1));
+  const { user } = await renderApp('breed-now');
+
+  await user.press(screen.getByRole('button', { name: '2 pairs' }));
+
+  expect(within(screen.getByLabelText('Breed Teafant')).getAllByText('Caught')).toHaveLength(4);
 });
 
 it('offers a chain when no pair gives a new species', async () => {
