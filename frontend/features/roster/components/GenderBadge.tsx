@@ -8,10 +8,18 @@ const GENDER_TONES: Record<Gender, ToneName> = { male: 'Water', female: 'Dragon'
 
 type Props = {
   gender: Gender;
+  isLabelHidden?: boolean;
 };
 
-export default function GenderBadge({ gender }: Props) {
+export default function GenderBadge({ gender, isLabelHidden }: Props) {
   const { t } = useTranslation();
 
-  return <Badge label={t(`catalog.genders.${gender}`)} icon={gender} tone={GENDER_TONES[gender]} />;
+  return (
+    <Badge
+      label={t(`catalog.genders.${gender}`)}
+      icon={gender}
+      tone={GENDER_TONES[gender]}
+      isLabelHidden={isLabelHidden}
+    />
+  );
 }

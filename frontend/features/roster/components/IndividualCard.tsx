@@ -19,12 +19,9 @@ type Props = {
 export default function IndividualCard({ species, individual, controls }: Props) {
   return (
     <Card style={styles.card}>
-      <CreatureRow
-        creature={species}
-        value={<GenderBadge gender={individual.gender} />}
-        controls={controls}
-      />
+      <CreatureRow creature={species} controls={controls} />
       <WrapRow>
+        <GenderBadge gender={individual.gender} />
         <IndividualTraits individual={individual} />
       </WrapRow>
     </Card>

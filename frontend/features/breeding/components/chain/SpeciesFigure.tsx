@@ -27,7 +27,8 @@ export default function SpeciesFigure({ speciesId, caption, isOwned, gender }: S
   const { texts } = useActivePack();
   const navigation = useAppNavigation();
   const species = useSpecies(speciesId);
-  const nameVariant = useIsNarrowScreen() ? 'captionBold' : 'smallBold';
+  const isNarrowScreen = useIsNarrowScreen();
+  const nameVariant = isNarrowScreen ? 'captionBold' : 'smallBold';
 
   if (!species) {
     return (
@@ -50,7 +51,7 @@ export default function SpeciesFigure({ speciesId, caption, isOwned, gender }: S
           {caption}
         </AppText>
       )}
-      {gender && <GenderBadge gender={gender} />}
+      {gender && <GenderBadge gender={gender} isLabelHidden={isNarrowScreen} />}
     </Touchable>
   );
 }
