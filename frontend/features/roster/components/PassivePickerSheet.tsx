@@ -10,31 +10,30 @@ import NoResults from '../../../components/NoResults';
 import { showToast } from '../../../components/overlay/overlayStore';
 import SearchField from '../../../components/SearchField';
 import Sheet from '../../../components/Sheet';
+import ToggleChip from '../../../components/ToggleChip';
 import Toolbar from '../../../components/Toolbar';
 import VirtualList from '../../../components/VirtualList';
+import WrapRow from '../../../components/WrapRow';
+import { useActivePack } from '../../../context/PackContext';
 import SkillRow from '../../skills/components/SkillRow';
-import { useWordingContext } from '../../skills/hooks/useWordingContext';
-import { getSkillIndex, querySkills } from '../../skills/skillQuery';
+import { usePassiveSearch } from '../hooks/usePassiveSearch';
 import { MAX_PASSIVE_COUNT } from '../individual';
 
 type Props = {
   initialIds: readonly string[];
+  /** Offers to list only the passives that an individual in the roster has. */
+  hasRosterFilter?: boolean;
   /** Receives the selection however the sheet is closed. */
   onClose: (selectedIds: string[]) => void;
 };
 
-export default function PassivePickerSheet({ initialIds, onClose }: Props) {
+export default function PassivePickerSheet({ initialIds, hasRosterFilter, onClose }: Props) {
   const { t } = useTranslation();
-  const wordingContext = useWordingContext();
-  const skillIndex = getSkillIndex(wordingContext);
+  const { texts } = useActivePack();
   const [selectedIds, setSelectedIds] = useState([...initialIds]);
   const [query, setQuery] = useState('');
-  const passives = querySkills(skillIndex, {
-    text: query,
-    kind: 'passive',
-    elements: [],
-    isStrongestFirst: true,
-  });
+  const [isRosterOnly, setIsRosterOnly] = useState(false);
+  const passives = usePassiveSearch(query, isRosterOnly);
   const closeSheet = () => onClose(selectedIds);
 
   function togglePassive(passiveId: string) {
@@ -44,9 +43,18 @@ export default function PassivePickerSheet({ initialIds, onClose }: Props) {
         tone: 'danger',
         message: t('roster.passiveLimit', { limit: MAX_PASSIVE_COUNT }),
       });
-    } else {
-      setSelectedIds(nextIds);
+      return;
     }
+    setSelectedIds(nextIds);
+    // A query with one match has nothing more to offer, so the next name can be typed at once.
+    if (passives.length === 1) {
+      setQuery('');
+    }
+  }
+
+  function clearFilters() {
+    setQuery('');
+    setIsRosterOnly(false);
   }
 
   return (
@@ -62,12 +70,21 @@ export default function PassivePickerSheet({ initialIds, onClose }: Props) {
           value={query}
           onChangeText={setQuery}
         />
+        {hasRosterFilter && (
+          <WrapRow>
+            <ToggleChip
+              label={t('roster.cardTitle')}
+              isSelected={isRosterOnly}
+              onChange={setIsRosterOnly}
+            />
+          </WrapRow>
+        )}
       </Toolbar>
       <VirtualList
         data={passives}
         scrollResetKey={query}
         keyExtractor={(passive) => passive.id}
-        ListEmptyComponent={<NoResults onReset={() => setQuery('')} />}
+        ListEmptyComponent={<NoResults onReset={clearFilters} />}
         renderItem={({ item: passive }) => (
           <SkillRow
             skill={passive}
@@ -75,7 +92,7 @@ export default function PassivePickerSheet({ initialIds, onClose }: Props) {
             onPress={() => togglePassive(passive.id)}
             controls={
               <Checkbox
-                label={wordingContext.texts.getName(passive)}
+                label={texts.getName(passive)}
                 isChecked={selectedIds.includes(passive.id)}
                 onChange={() => togglePassive(passive.id)}
               />

@@ -6,8 +6,12 @@ import SelectedPassiveChips, { type PassiveSelectionProps } from './SelectedPass
 import Chip from '../../../components/Chip';
 import { MAX_PASSIVE_COUNT } from '../individual';
 
+type Props = PassiveSelectionProps & {
+  hasRosterFilter?: boolean;
+};
+
 /** The selected passives and a chip that opens the picker. It goes inside a `WrapRow`. */
-export default function PassiveSelector({ selectedIds, onChange }: PassiveSelectionProps) {
+export default function PassiveSelector({ selectedIds, hasRosterFilter, onChange }: Props) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -22,7 +26,13 @@ export default function PassiveSelector({ selectedIds, onChange }: PassiveSelect
       {selectedIds.length < MAX_PASSIVE_COUNT && (
         <Chip icon="add" label={t('roster.passives')} onPress={() => setIsPickerOpen(true)} />
       )}
-      {isPickerOpen && <PassivePickerSheet initialIds={selectedIds} onClose={handlePickerClose} />}
+      {isPickerOpen && (
+        <PassivePickerSheet
+          initialIds={selectedIds}
+          hasRosterFilter={hasRosterFilter}
+          onClose={handlePickerClose}
+        />
+      )}
     </>
   );
 }

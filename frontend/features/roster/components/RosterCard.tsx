@@ -40,7 +40,7 @@ export default function RosterCard({ species }: Props) {
         individuals.length > 0 && (
           <TextLink
             label={t('roster.count', { count: individuals.length })}
-            onPress={() => navigation.push('Roster')}
+            onPress={() => navigation.push('Roster', { creatureId: species.id })}
           />
         )
       }

@@ -34,6 +34,25 @@ it('adds an individual from Creature detail', async () => {
   ]);
 });
 
+it('clears the passive search once its only match is selected', async () => {
+  const user = await openNewIndividualForm('SheepBall');
+  await user.press(getButton('Passives'));
+  await user.paste(screen.getByLabelText('Search passives'), 'legend');
+
+  await user.press(screen.getByRole('checkbox', { name: 'Legend' }));
+
+  expect(screen.getByLabelText('Search passives')).toHaveDisplayValue('');
+});
+
+it('opens on the species of the Creature detail that links to it', async () => {
+  saveIndividual(createIndividual('Anubis', 'male'));
+  const { user } = await renderApp('creatures/Anubis');
+
+  await user.press(getButton('1 creature'));
+
+  expect(screen.getByLabelText('Creature or passive')).toHaveDisplayValue('Anubis');
+});
+
 it('adds a boss form as its species', async () => {
   const user = await openNewIndividualForm('Boss_Anubis');
 

@@ -12,24 +12,22 @@ import Toolbar from '../../../components/Toolbar';
 import VirtualList from '../../../components/VirtualList';
 import { SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
-import { getRecord } from '../../../data/records';
+import { findRecord, getRecord } from '../../../data/records';
 import type { ScreenProps } from '../../../types/navigation';
 import IndividualCard from '../components/IndividualCard';
 import IndividualSheet, { type IndividualSheetSubject } from '../components/IndividualSheet';
+import { useKnownIndividuals } from '../hooks/useKnownIndividuals';
 import type { Individual } from '../individual';
-import { listKnownIndividuals, searchIndividuals } from '../rosterSearch';
-import { useRosterStore } from '../rosterStore';
+import { searchIndividuals } from '../rosterSearch';
 
-export default function RosterScreen({ navigation }: ScreenProps<'Roster'>) {
+export default function RosterScreen({ navigation, route }: ScreenProps<'Roster'>) {
   const { t } = useTranslation();
   const { pack, texts } = useActivePack();
-  const storedIndividuals = useRosterStore((roster) => roster.individuals);
-  const [query, setQuery] = useState('');
+  const individuals = useKnownIndividuals();
+  const presetId = route.params?.creatureId;
+  const presetSpecies = presetId ? findRecord(pack, 'creatures', presetId) : undefined;
+  const [query, setQuery] = useState(presetSpecies ? texts.getName(presetSpecies) : '');
   const [sheetSubject, setSheetSubject] = useState<IndividualSheetSubject>();
-  const individuals = useMemo(
-    () => listKnownIndividuals(pack, storedIndividuals),
-    [pack, storedIndividuals],
-  );
   const matches = useMemo(
     () => searchIndividuals(pack, texts, individuals, query),
     [individuals, pack, query, texts],
