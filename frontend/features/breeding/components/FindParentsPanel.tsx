@@ -2,20 +2,18 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import CaughtOnlyChip from './CaughtOnlyChip';
 import ParentFilterChip from './ParentFilterChip';
-import ParentPairRow from './ParentPairRow';
+import ParentPairCard from './ParentPairCard';
 import RestrictionNotice from './RestrictionNotice';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
+import ToolLinks from './ToolLinks';
 import EmptyState from '../../../components/EmptyState';
 import NoResults from '../../../components/NoResults';
 import SectionHeader from '../../../components/SectionHeader';
+import ToggleChip from '../../../components/ToggleChip';
 import VirtualList from '../../../components/VirtualList';
 import WrapRow from '../../../components/WrapRow';
 import { SPACING } from '../../../constants/theme';
 import type { Creature } from '../../../data/schema/creature';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import SpeciesSelector from '../../roster/components/SpeciesSelector';
 import { useBreedingStore } from '../breedingStore';
 import { useCaughtIds } from '../hooks/useCaughtIds';
@@ -28,7 +26,6 @@ type Props = {
 
 export default function FindParentsPanel({ child }: Props) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const caughtIds = useCaughtIds();
   const pairs = useRankedPairs(child?.id);
   const [isCaughtOnly, setIsCaughtOnly] = useState(false);
@@ -56,22 +53,23 @@ export default function FindParentsPanel({ child }: Props) {
       {child ? (
         <RestrictionNotice species={child} />
       ) : (
-        <EmptyState
-          icon="egg"
-          title={t('breeding.parents.emptyTitle')}
-          message={t('breeding.parents.emptyMessage')}
-        >
-          <Button
-            variant="secondary"
-            icon="flash"
-            label={t('screens.BreedNow')}
-            onPress={() => navigation.navigate('BreedNow')}
+        <>
+          <EmptyState
+            icon="egg"
+            title={t('breeding.parents.emptyTitle')}
+            message={t('breeding.parents.emptyMessage')}
           />
-        </EmptyState>
+          <SectionHeader title={t('breeding.tools.title')} />
+          <ToolLinks />
+        </>
       )}
       {pairs.length > 1 && (
         <WrapRow>
-          <CaughtOnlyChip isSelected={isCaughtOnly} onChange={setIsCaughtOnly} />
+          <ToggleChip
+            label={t('breeding.caughtOnly')}
+            isSelected={isCaughtOnly}
+            onChange={setIsCaughtOnly}
+          />
           <ParentFilterChip
             pairs={pairs}
             selectedParent={selectedParent}
@@ -92,18 +90,13 @@ export default function FindParentsPanel({ child }: Props) {
     <VirtualList
       data={visiblePairs}
       keyExtractor={getPairKey}
+      renderItem={({ item }) => <ParentPairCard pair={item} />}
       ListHeaderComponent={header}
       ListEmptyComponent={pairs.length > 0 ? <NoResults onReset={clearFilters} /> : null}
-      renderItem={({ item: pair }) => (
-        <Card style={styles.pairCard}>
-          <ParentPairRow pair={pair} />
-        </Card>
-      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  pairCard: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });

@@ -12,6 +12,25 @@ const CHAIN_PATH = 'breeding?mode=chain&creatureId=LazyDragon_Electric';
 
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
+describe('the breeding tools', () => {
+  it('are listed while no child is chosen', async () => {
+    const { user } = await renderApp('breeding');
+
+    await user.press(getButton(/^Breed now/));
+
+    expect(screen.getByText('Nothing caught yet')).toBeOnTheScreen();
+  });
+
+  it('open from the header menu', async () => {
+    const { user } = await renderApp('breeding?mode=child');
+
+    await user.press(getButton('Breeding tools'));
+    await user.press(getButton(/^Roster/));
+
+    expect(screen.getByText('Your roster is empty')).toBeOnTheScreen();
+  });
+});
+
 describe('Find parents', () => {
   it.each([
     ['JetDragon', 'Only from its own kind'],
@@ -108,6 +127,25 @@ describe('the planner', () => {
     await renderApp(CHAIN_PATH);
 
     expect(await screen.findByText('60%')).toBeOnTheScreen();
+  });
+
+  it('links to the roster that it plans from', async () => {
+    const { user } = await renderApp(CHAIN_PATH);
+    await screen.findByText('Best plan found');
+
+    await user.press(getButton('Roster · 2'));
+
+    expect(getButton('Edit: Sparkit')).toBeOnTheScreen();
+  });
+
+  it('narrows the passives to those in the roster', async () => {
+    const { user } = await renderApp('breeding?mode=chain');
+    await user.press(getButton('Passives'));
+
+    await user.press(screen.getByRole('checkbox', { name: 'In your roster' }));
+
+    expect(screen.getByRole('checkbox', { name: 'Lucky' })).toBeChecked();
+    expect(screen.queryAllByRole('checkbox', { checked: false })).toHaveLength(0);
   });
 
   it('offers to plan without a passive that nobody carries', async () => {

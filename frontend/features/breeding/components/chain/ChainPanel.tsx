@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import ShortestChain from './ShortestChain';
 import EmptyState from '../../../../components/EmptyState';
 import ScrollContent from '../../../../components/ScrollContent';
+import ToggleChip from '../../../../components/ToggleChip';
 import WrapRow from '../../../../components/WrapRow';
 import type { Creature } from '../../../../data/schema/creature';
 import PassiveSelector from '../../../roster/components/PassiveSelector';
 import SpeciesSelector from '../../../roster/components/SpeciesSelector';
 import { updateGoal, useBreedingStore } from '../../breedingStore';
 import { isGoalEmpty } from '../../planner/plan';
-import CaughtOnlyChip from '../CaughtOnlyChip';
 import MinIvSelector from '../plan/MinIvSelector';
 import PlanSearch from '../plan/PlanSearch';
+import RosterChip from '../plan/RosterChip';
 
 type Props = {
   target: Creature | undefined;
@@ -32,13 +33,17 @@ export default function ChainPanel({ target }: Props) {
         onChange={({ id }) => useBreedingStore.setState({ targetId: id })}
       />
       <WrapRow>
-        {!hasGoal && (
-          <CaughtOnlyChip
+        {hasGoal ? (
+          <RosterChip />
+        ) : (
+          <ToggleChip
+            label={t('breeding.caughtOnly')}
             isSelected={isCaughtOnly}
             onChange={(isSelected) => useBreedingStore.setState({ isCaughtOnly: isSelected })}
           />
         )}
         <PassiveSelector
+          hasRosterFilter
           selectedIds={goal.passiveIds}
           onChange={(passiveIds) => updateGoal({ passiveIds })}
         />

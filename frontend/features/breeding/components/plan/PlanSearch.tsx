@@ -11,7 +11,7 @@ import Notice from '../../../../components/Notice';
 import ProgressBar from '../../../../components/ProgressBar';
 import { useActivePack } from '../../../../context/PackContext';
 import type { Creature } from '../../../../data/schema/creature';
-import { useRosterStore } from '../../../roster/rosterStore';
+import { useKnownIndividuals } from '../../../roster/hooks/useKnownIndividuals';
 import { useBreedingTable } from '../../hooks/useBreedingTable';
 import { useIncrementalSearch } from '../../hooks/useIncrementalSearch';
 import type { Goal } from '../../planner/plan';
@@ -26,7 +26,7 @@ export default function PlanSearch({ target, goal }: Props) {
   const { t } = useTranslation();
   const rules = useActivePack().pack.getTable('rules');
   const breedingTable = useBreedingTable();
-  const roster = useRosterStore((state) => state.individuals);
+  const roster = useKnownIndividuals();
   const { state, cancelSearch, restartSearch } = useIncrementalSearch(
     useCallback(
       () => searchPlan({ breedingTable, rules, roster, targetId: target.id, goal }),
