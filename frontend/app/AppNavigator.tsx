@@ -14,6 +14,7 @@ import TabIcon, { TAB_ICON_SIZE } from './TabIcon';
 import { TABS } from './tabs';
 import TabStack from './TabStack';
 import { BORDER_WIDTH, SPACING, TEXT_VARIANTS, type Theme } from '../constants/theme';
+import { useTypeface } from '../context/TypefaceContext';
 import { useTheme } from '../context/ThemeContext';
 import type { TabParamList } from '../types/navigation';
 
@@ -38,6 +39,7 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 export default function AppNavigator() {
   const { t } = useTranslation();
   const theme = useTheme();
+  const typeface = useTypeface();
   const insets = useSafeAreaInsets();
   const tabWidth = useWindowDimensions().width / TABS.length;
 
@@ -51,7 +53,11 @@ export default function AppNavigator() {
           tabBarLabelPosition: 'below-icon',
           tabBarAllowFontScaling: false,
           // The label extends through the tab's padding, which would truncate long translations.
-          tabBarLabelStyle: [styles.tabLabel, { width: tabWidth, maxWidth: tabWidth }],
+          tabBarLabelStyle: [
+            styles.tabLabel,
+            typeface.bold,
+            { width: tabWidth, maxWidth: tabWidth },
+          ],
           tabBarIconStyle: TAB_ICON_SIZE,
           tabBarStyle: [
             styles.tabBar,
@@ -78,5 +84,9 @@ export default function AppNavigator() {
 
 const styles = StyleSheet.create({
   tabBar: { paddingTop: SPACING.xs, borderTopWidth: BORDER_WIDTH, elevation: 0 },
-  tabLabel: { ...TEXT_VARIANTS.captionBold, fontWeight: 'normal', marginTop: 2 },
+  tabLabel: {
+    fontSize: TEXT_VARIANTS.caption.fontSize,
+    lineHeight: TEXT_VARIANTS.caption.lineHeight,
+    marginTop: 2,
+  },
 });

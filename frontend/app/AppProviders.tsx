@@ -1,25 +1,22 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useMemo, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import ContentProviders from './ContentProviders';
 import ErrorBoundary from './ErrorBoundary';
 import StorageProblemBanner from './StorageProblemBanner';
 import { useNativeTheme } from './useNativeTheme';
 import { useQueryFocus } from './useQueryFocus';
 import { createQueryClient } from '../api/queryClient';
 import OverlayHost from '../components/overlay/OverlayHost';
-import { PackContext } from '../context/PackContext';
 import { ServicesContext } from '../context/ServicesContext';
 import { ThemeContext } from '../context/ThemeContext';
-import { createGameTexts } from '../data/gameTexts';
 import { useActivePackStore } from '../features/data-update/activePackStore';
 import { usePreferences } from '../features/settings/hooks/usePreferences';
-import { createI18n } from '../locales/i18n';
 import type { Services } from '../services/services';
 
 type Props = {
@@ -30,12 +27,7 @@ type Props = {
 export default function AppProviders({ services, children }: Props) {
   const { language, theme } = usePreferences();
   const [queryClient] = useState(createQueryClient);
-  const i18n = useMemo(() => createI18n(language), [language]);
   const pack = useActivePackStore((state) => state.pack);
-  const activePack = useMemo(
-    () => ({ pack, texts: createGameTexts(pack, language) }),
-    [pack, language],
-  );
 
   useNativeTheme(theme);
   useQueryFocus();
@@ -48,16 +40,14 @@ export default function AppProviders({ services, children }: Props) {
           <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>
               <ThemeContext value={theme}>
-                <I18nextProvider i18n={i18n}>
-                  <PackContext value={activePack}>
-                    <ErrorBoundary resetKey={pack}>
-                      <OverlayHost>
-                        {children}
-                        <StorageProblemBanner />
-                      </OverlayHost>
-                    </ErrorBoundary>
-                  </PackContext>
-                </I18nextProvider>
+                <ContentProviders pack={pack} language={language}>
+                  <ErrorBoundary resetKey={pack}>
+                    <OverlayHost>
+                      {children}
+                      <StorageProblemBanner />
+                    </OverlayHost>
+                  </ErrorBoundary>
+                </ContentProviders>
               </ThemeContext>
             </QueryClientProvider>
           </ServicesContext>

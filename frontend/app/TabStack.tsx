@@ -1,12 +1,10 @@
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
 import ScreenLayout from './ScreenLayout';
 import type { TabDefinition } from './tabs';
-import { FONTS, TEXT_VARIANTS } from '../constants/theme';
+import { TEXT_VARIANTS } from '../constants/theme';
+import { useTypeface } from '../context/TypefaceContext';
 import AccountScreen from '../features/account/screens/AccountScreen';
 import BaseDetailScreen from '../features/bases/screens/BaseDetailScreen';
 import BasesScreen from '../features/bases/screens/BasesScreen';
@@ -34,26 +32,22 @@ import type { StackParamList } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-const HEADER_OPTIONS: NativeStackNavigationOptions = {
-  headerShadowVisible: false,
-  headerBackButtonDisplayMode: 'minimal',
-  headerTitleStyle: {
-    fontFamily: FONTS.bold,
-    fontSize: TEXT_VARIANTS.heading.fontSize,
-    fontWeight: 'normal',
-  },
-};
-
 type Props = {
   tab: TabDefinition;
 };
 
 export default function TabStack({ tab }: Props) {
   const { t } = useTranslation();
+  const typeface = useTypeface();
 
   return (
     <Stack.Navigator
-      screenOptions={({ route }) => ({ ...HEADER_OPTIONS, title: t(`screens.${route.name}`) })}
+      screenOptions={({ route }) => ({
+        title: t(`screens.${route.name}`),
+        headerShadowVisible: false,
+        headerBackButtonDisplayMode: 'minimal',
+        headerTitleStyle: { ...typeface.bold, fontSize: TEXT_VARIANTS.heading.fontSize },
+      })}
       screenLayout={({ route, children }) => (
         <ScreenLayout routeName={route.name}>{children}</ScreenLayout>
       )}

@@ -2,6 +2,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorName, MAX_FONT_SCALE, TEXT_VARIANTS } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useTypeface } from '../context/TypefaceContext';
 
 type Props = TextProps & {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -17,6 +18,8 @@ export default function AppText({
   ...textProps
 }: Props) {
   const { colors } = useTheme();
+  const typeface = useTypeface();
+  const { weight, ...metrics } = TEXT_VARIANTS[variant];
 
   return (
     <Text
@@ -24,7 +27,8 @@ export default function AppText({
       {...textProps}
       style={[
         styles.text,
-        TEXT_VARIANTS[variant],
+        typeface[weight],
+        metrics,
         { color: colors[color], textAlign: align },
         style,
       ]}

@@ -1,8 +1,9 @@
 import { type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { FONTS, MAX_FONT_SCALE, TEXT_VARIANTS } from '../constants/theme';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useTypeface } from '../context/TypefaceContext';
 
 /** Android shows no keyboard for a field that takes focus before the window of its sheet does. */
 const ANDROID_AUTO_FOCUS_DELAY_MS = 250;
@@ -11,6 +12,7 @@ export type AppTextInputProps = TextInputProps & { ref?: Ref<TextInput | null> }
 
 export default function AppTextInput({ ref, autoFocus, style, ...inputProps }: AppTextInputProps) {
   const { colors, isDark } = useTheme();
+  const typeface = useTypeface();
   const inputRef = useRef<TextInput>(null);
   const isFocusDelayed = autoFocus === true && Platform.OS === 'android';
 
@@ -32,7 +34,7 @@ export default function AppTextInput({ ref, autoFocus, style, ...inputProps }: A
       placeholderTextColor={colors.textMuted}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       {...inputProps}
-      style={[styles.input, { color: colors.text }, style]}
+      style={[styles.input, typeface.regular, { color: colors.text }, style]}
     />
   );
 }
@@ -41,7 +43,6 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    fontFamily: FONTS.regular,
     fontSize: TEXT_VARIANTS.body.fontSize,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -1,5 +1,3 @@
-import type { TextStyle } from 'react-native';
-
 import type { ElementType } from './game';
 
 const LIGHT_COLORS = {
@@ -95,22 +93,20 @@ export const DARK_THEME: Theme = {
   tones: createTones(DARK_COLORS, DARK_ELEMENT_TONES),
 };
 
-export const FONTS = { regular: 'Nunito_600SemiBold', bold: 'Nunito_800ExtraBold' };
-
 /** The limit on the system's text size setting. */
 export const MAX_FONT_SCALE = 2;
 
 export const TEXT_VARIANTS = {
-  title: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 40 },
-  subtitle: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 30 },
-  heading: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 26 },
-  body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22 },
-  bodyBold: { fontFamily: FONTS.bold, fontSize: 15, lineHeight: 22 },
-  small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
-  smallBold: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 20 },
-  caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 17 },
-  captionBold: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 17 },
-} satisfies Record<string, TextStyle>;
+  title: { weight: 'bold', fontSize: 30, lineHeight: 40 },
+  subtitle: { weight: 'bold', fontSize: 22, lineHeight: 30 },
+  heading: { weight: 'bold', fontSize: 18, lineHeight: 26 },
+  body: { weight: 'regular', fontSize: 15, lineHeight: 22 },
+  bodyBold: { weight: 'bold', fontSize: 15, lineHeight: 22 },
+  small: { weight: 'regular', fontSize: 14, lineHeight: 20 },
+  smallBold: { weight: 'bold', fontSize: 14, lineHeight: 20 },
+  caption: { weight: 'regular', fontSize: 12, lineHeight: 17 },
+  captionBold: { weight: 'bold', fontSize: 12, lineHeight: 17 },
+} as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { control: 14, card: 20, sheet: 28, pill: 999 };

@@ -11,7 +11,8 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import { showToast } from '../../../components/overlay/overlayStore';
 import TextField from '../../../components/TextField';
-import { FONTS, TEXT_VARIANTS } from '../../../constants/theme';
+import { TEXT_VARIANTS } from '../../../constants/theme';
+import { NUNITO } from '../../../constants/typefaces';
 import { useServices } from '../../../context/ServicesContext';
 import { requestCode, returnToEmailStep, signIn } from '../signInStore';
 
@@ -108,7 +109,7 @@ export default function CodeStep({ email, resendAllowedAt }: Props) {
 const styles = StyleSheet.create({
   code: {
     minHeight: 60,
-    fontFamily: FONTS.bold,
+    ...NUNITO.bold,
     fontSize: TEXT_VARIANTS.title.fontSize,
     letterSpacing: 10,
     textAlign: 'center',
