@@ -1,4 +1,4 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, once, uniq } from 'es-toolkit';
 
 import { listChildIdsByRank } from './rankRule';
 import type { PackSource } from '../../data/packSource';
@@ -16,8 +16,10 @@ export type Species = {
   creature: Creature;
   /** The child of a male of this species, by the `index` of the female. */
   childByMother: (Species | undefined)[];
-  /** Every pair that produces this species, special pairs first. */
-  parentPairs: ParentPair[];
+  /** The special combinations that produce this species. */
+  specialPairs: ParentPair[];
+  /** Returns every pair that produces this species, special pairs first. Cached after one call. */
+  getParentPairs: () => readonly ParentPair[];
   /** Whether it is a parent in a pair whose child depends on the genders. */
   hasGenderedPair: boolean;
 };
@@ -30,19 +32,40 @@ export type BreedingTable = {
   speciesById: ReadonlyMap<string, Species>;
 };
 
+/** Lists the pairs that produce `child` by the rank formula. */
+function listRankPairs(species: readonly Species[], child: Species): ParentPair[] {
+  const pairs: ParentPair[] = [];
+  const hasSpecialPairs = child.specialPairs.length > 0;
+
+  for (const parentA of species) {
+    // indexOf scans natively, which is many times faster than a loop without a JIT.
+    let parentB = species[parentA.childByMother.indexOf(child)];
+    while (parentB) {
+      const isListedInReverse =
+        parentB.index < parentA.index && parentB.childByMother[parentA.index] === child;
+      if (!isListedInReverse && !(hasSpecialPairs && isSpecialPair(child, parentA, parentB))) {
+        pairs.push({ parentA, parentB, special: false });
+      }
+      parentB = species[parentA.childByMother.indexOf(child, parentB.index + 1)];
+    }
+  }
+  return pairs;
+}
+
 function createEmptyTable(creatures: readonly Creature[]): BreedingTable {
-  const species = creatures
-    .filter((creature) => getSpeciesId(creature) === creature.id)
-    .map((creature, index, { length }): Species => {
-      return {
-        id: creature.id,
-        index,
-        creature,
-        childByMother: new Array(length),
-        parentPairs: [],
-        hasGenderedPair: false,
-      };
-    });
+  const speciesRecords = creatures.filter((creature) => getSpeciesId(creature) === creature.id);
+  const species: Species[] = speciesRecords.map((creature, index) => {
+    const entry: Species = {
+      id: creature.id,
+      index,
+      creature,
+      childByMother: [],
+      hasGenderedPair: false,
+      specialPairs: [],
+      getParentPairs: once(() => [...entry.specialPairs, ...listRankPairs(species, entry)]),
+    };
+    return entry;
+  });
   const speciesById = new Map(species.map((entry) => [entry.id, entry]));
   for (const creature of creatures) {
     const entry = speciesById.get(getSpeciesId(creature));
@@ -69,8 +92,8 @@ function addSpecialPair(
     parentA.hasGenderedPair = true;
     parentB.hasGenderedPair = true;
   }
-  if (!findPair(child, parentA, parentB)) {
-    child.parentPairs.push({ parentA, parentB, special: true });
+  if (!isSpecialPair(child, parentA, parentB)) {
+    child.specialPairs.push({ parentA, parentB, special: true });
   }
 }
 
@@ -103,25 +126,18 @@ function addSpecialPairs(table: BreedingTable, breedCombos: readonly BreedCombo[
   }
 }
 
-/** Applies the rank formula wherever no special combination has set a child. */
-function addRankPairs({ species, speciesById }: BreedingTable): void {
+function applyRankFormula({ species, speciesById }: BreedingTable): void {
   const childIds = listChildIdsByRank(species.map(({ creature }) => creature));
   const childByRank = childIds.map((childId) => speciesById.get(childId));
+  const ranks = species.map(({ creature }) => creature.breedRank);
 
-  species.forEach((parentA, indexA) => {
-    const childrenOfA = parentA.childByMother;
-    const rankA = parentA.creature.breedRank;
-    for (let indexB = indexA; indexB < species.length; indexB += 1) {
-      const parentB = species[indexB];
-      // The shift is floor(sum / 2), without a function call for each of 45,000 pairs.
-      const child = parentB && childByRank[(rankA + parentB.creature.breedRank + 1) >> 1];
-      if (child && !(childrenOfA[indexB] && parentB.childByMother[indexA])) {
-        childrenOfA[indexB] ??= child;
-        parentB.childByMother[indexA] ??= child;
-        child.parentPairs.push({ parentA, parentB, special: false });
-      }
-    }
-  });
+  for (const father of species) {
+    const fatherRank = father.creature.breedRank;
+    // The shift is floor(sum / 2), without a function call for each of 90,000 ordered pairs.
+    father.childByMother = ranks.map(
+      (motherRank) => childByRank[(fatherRank + motherRank + 1) >> 1],
+    );
+  }
 }
 
 export function createBreedingTable(
@@ -129,13 +145,14 @@ export function createBreedingTable(
   breedCombos: readonly BreedCombo[],
 ): BreedingTable {
   const breedingTable = createEmptyTable(creatures);
+  applyRankFormula(breedingTable);
+  // Special combinations overwrite the formula's result.
   addSpecialPairs(breedingTable, breedCombos);
-  addRankPairs(breedingTable);
   return breedingTable;
 }
 
-function findPair(child: Species, first: Species, second: Species): ParentPair | undefined {
-  return child.parentPairs.find(
+function isSpecialPair(child: Species, first: Species, second: Species): boolean {
+  return child.specialPairs.some(
     ({ parentA, parentB }) =>
       (parentA === first && parentB === second) || (parentA === second && parentB === first),
   );
@@ -166,7 +183,7 @@ export function findChildren(
   }
   const children = [parentA.childByMother[parentB.index], parentB.childByMother[parentA.index]];
   return uniq(compact(children)).map((child) => {
-    const special = findPair(child, parentA, parentB)?.special ?? false;
+    const special = isSpecialPair(child, parentA, parentB);
     return createCombo({ parentA, parentB, special }, child);
   });
 }
@@ -174,7 +191,7 @@ export function findChildren(
 /** Returns every unordered pair that produces `childId`, special pairs first. */
 export function findParentPairs(breedingTable: BreedingTable, childId: string): BreedCombo[] {
   const child = breedingTable.speciesById.get(childId);
-  return child ? child.parentPairs.map((pair) => createCombo(pair, child)) : [];
+  return child ? child.getParentPairs().map((pair) => createCombo(pair, child)) : [];
 }
 
 /** Returns the table of `pack`, which is built on first use. */

@@ -25,7 +25,7 @@ function* generateChains(
     if (others.some(({ index }) => (generationBySpecies[index] ?? stepLimit) >= stepLimit)) {
       continue;
     }
-    for (const { parentA, parentB } of child.parentPairs) {
+    for (const { parentA, parentB } of child.getParentPairs()) {
       const generationA = generationBySpecies[parentA.index] ?? stepLimit;
       const generationB = generationBySpecies[parentB.index] ?? stepLimit;
       if (generationA >= stepLimit || generationB >= stepLimit) {

@@ -14,12 +14,12 @@ export function findRestriction(
   childId: string,
 ): BreedingRestriction | undefined {
   const child = breedingTable.speciesById.get(childId);
-  if (!child || child.parentPairs.length === 0) {
+  if (!child || child.getParentPairs().length === 0) {
     return 'noParents';
   }
-  const isSelfOnly = child.parentPairs.every(
-    ({ parentA, parentB }) => parentA === child && parentB === child,
-  );
+  const isSelfOnly = child
+    .getParentPairs()
+    .every(({ parentA, parentB }) => parentA === child && parentB === child);
   return isSelfOnly ? 'selfOnly' : undefined;
 }
 
@@ -84,7 +84,8 @@ export function listBreedableChildren(
     .filter((child) => !isOwned[child.index])
     .map((child) => ({
       childId: child.id,
-      pairs: child.parentPairs
+      pairs: child
+        .getParentPairs()
         .filter(({ parentA, parentB }) => isOwned[parentA.index] && isOwned[parentB.index])
         .map((pair) => createCombo(pair, child)),
     }))

@@ -143,7 +143,7 @@ export function* searchPlan(request: PlanRequest): IncrementalSearch<PlanResult>
   if (match) {
     return { kind: 'alreadyOwned', individual: match.individual };
   }
-  if (!target || target.parentPairs.length === 0) {
+  if (!target || target.getParentPairs().length === 0) {
     return { kind: 'noParents' };
   }
   const missingPassiveIds = goal.passiveIds.filter((id) => listCarriers(owned, id).length === 0);

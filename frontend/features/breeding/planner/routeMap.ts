@@ -74,7 +74,7 @@ export function createRouteMap(owned: readonly OwnedCandidate[], target: Species
   }
 
   function addParents(child: Species, distance: number): void {
-    for (const { parentA, parentB } of child.parentPairs) {
+    for (const { parentA, parentB } of child.getParentPairs()) {
       const hasNewParent = !stepByParent.has(parentA) || !stepByParent.has(parentB);
       if (
         hasNewParent &&

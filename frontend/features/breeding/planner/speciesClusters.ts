@@ -15,7 +15,8 @@ export type SpeciesClusters = {
 /** Returns the target and, through species that have few pairs, the ancestors that it needs. */
 export function listScarceSpecies(target: Species): Species[] {
   const scarceSpecies = new Set([target]);
-  for (const { parentPairs } of scarceSpecies) {
+  for (const species of scarceSpecies) {
+    const parentPairs = species.getParentPairs();
     if (parentPairs.length <= MAX_SCARCE_PAIR_COUNT) {
       parentPairs.forEach(({ parentA, parentB }) => scarceSpecies.add(parentA).add(parentB));
     }
