@@ -1,7 +1,7 @@
 import { random } from 'es-toolkit';
 
-import { type AuthenticateMessage, type BackendEvent, backendEventSchema } from './backendSchemas';
 import { parseJson } from '../utils/parseJson';
+import { type AuthenticateMessage, type BackendEvent, backendEventSchema } from './backendSchemas';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const INITIAL_RECONNECT_DELAY_MS = 1000;

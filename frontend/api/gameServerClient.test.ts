@@ -1,11 +1,11 @@
 import { delay } from 'es-toolkit';
 
-import { createGameServerClient, type GameServerClient } from './gameServerClient';
 import {
   DEV_ADMIN_PASSWORD,
   type FakeGameServer,
   startFakeGameServer,
 } from '../dev/game-server/fakeGameServer';
+import { createGameServerClient, type GameServerClient } from './gameServerClient';
 
 const USER_ID = 'steam_70000000000000001';
 

@@ -1,9 +1,9 @@
+import StoreSheet from '../features/purchases/components/StoreSheet';
+import type { Services } from '../services/services';
 import AppNavigator from './AppNavigator';
 import AppProviders from './AppProviders';
 import BackgroundSync from './BackgroundSync';
 import { useAppStartup } from './useAppStartup';
-import StoreSheet from '../features/purchases/components/StoreSheet';
-import type { Services } from '../services/services';
 
 type Props = {
   services: Services;

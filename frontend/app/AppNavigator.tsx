@@ -9,14 +9,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BORDER_WIDTH, SPACING, TEXT_VARIANTS, type Theme } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+import { useTypeface } from '../context/TypefaceContext';
+import type { TabParamList } from '../types/navigation';
 import { linking } from './linking';
 import TabIcon, { TAB_ICON_SIZE } from './TabIcon';
 import { TABS } from './tabs';
 import TabStack from './TabStack';
-import { BORDER_WIDTH, SPACING, TEXT_VARIANTS, type Theme } from '../constants/theme';
-import { useTypeface } from '../context/TypefaceContext';
-import { useTheme } from '../context/ThemeContext';
-import type { TabParamList } from '../types/navigation';
 
 const TAB_BAR_HEIGHT = 68;
 

@@ -6,11 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import ContentProviders from './ContentProviders';
-import ErrorBoundary from './ErrorBoundary';
-import StorageProblemBanner from './StorageProblemBanner';
-import { useNativeTheme } from './useNativeTheme';
-import { useQueryFocus } from './useQueryFocus';
 import { createQueryClient } from '../api/queryClient';
 import OverlayHost from '../components/overlay/OverlayHost';
 import { ServicesContext } from '../context/ServicesContext';
@@ -18,6 +13,11 @@ import { ThemeContext } from '../context/ThemeContext';
 import { useActivePackStore } from '../features/data-update/activePackStore';
 import { usePreferences } from '../features/settings/hooks/usePreferences';
 import type { Services } from '../services/services';
+import ContentProviders from './ContentProviders';
+import ErrorBoundary from './ErrorBoundary';
+import StorageProblemBanner from './StorageProblemBanner';
+import { useNativeTheme } from './useNativeTheme';
+import { useQueryFocus } from './useQueryFocus';
 
 type Props = {
   services: Services;

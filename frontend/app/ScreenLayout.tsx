@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import ErrorBoundary from './ErrorBoundary';
 import { useActivePack } from '../context/PackContext';
 import RouteAd from '../features/ads/components/RouteAd';
 import type { StackParamList } from '../types/navigation';
+import ErrorBoundary from './ErrorBoundary';
 
 type Props = {
   routeName: keyof StackParamList;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { TabDefinition } from './tabs';
 import Icon from '../components/Icon';
 import { RADIUS } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import type { TabDefinition } from './tabs';
 
 export const TAB_ICON_SIZE = { width: 54, height: 30 };
 

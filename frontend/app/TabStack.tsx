@@ -1,8 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
-import ScreenLayout from './ScreenLayout';
-import type { TabDefinition } from './tabs';
 import { TEXT_VARIANTS } from '../constants/theme';
 import { useTypeface } from '../context/TypefaceContext';
 import AccountScreen from '../features/account/screens/AccountScreen';
@@ -29,6 +27,8 @@ import SkillsScreen from '../features/skills/screens/SkillsScreen';
 import TechnologiesScreen from '../features/technology/screens/TechnologiesScreen';
 import TechnologyDetailScreen from '../features/technology/screens/TechnologyDetailScreen';
 import type { StackParamList } from '../types/navigation';
+import ScreenLayout from './ScreenLayout';
+import type { TabDefinition } from './tabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 

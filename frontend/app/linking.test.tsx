@@ -2,8 +2,8 @@ import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { linking } from './linking';
 import { renderApp } from '../test/renderApp';
+import { linking } from './linking';
 
 it.each([
   ['creatures/Anubis', 'CreatureDetail', { creatureId: 'Anubis' }],

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText';
-import Glyph from './Glyph';
-import Icon, { type IconName } from './Icon';
 import type { GlyphName } from '../assets/glyphs.generated';
 import { RADIUS, SPACING, type ToneName } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import AppText from './AppText';
+import Glyph from './Glyph';
+import Icon, { type IconName } from './Icon';
 
 const SYMBOL_SIZE = 13;
 

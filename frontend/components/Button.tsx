@@ -1,10 +1,10 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { BORDER_WIDTH, BUTTON_EDGE_WIDTH, RADIUS, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import Touchable from './Touchable';
 import { type ButtonVariant, useButtonColors } from './useButtonColors';
-import { BORDER_WIDTH, BUTTON_EDGE_WIDTH, RADIUS, SPACING } from '../constants/theme';
 
 type Props = {
   label: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import SectionHeader from './SectionHeader';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import SectionHeader from './SectionHeader';
 
 type Props = {
   title?: string;

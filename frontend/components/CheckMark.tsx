@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import Icon from './Icon';
 import { RADIUS } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import Icon from './Icon';
 
 type Props = {
   isChecked: boolean;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
 import CheckMark from './CheckMark';
 import { playSelectionHaptic } from './haptics';
 import Touchable from './Touchable';
-import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
 
 type Props = {
   /** Read by screen readers. */

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import Touchable from './Touchable';
 import { useButtonColors } from './useButtonColors';
-import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
 
 type Props = {
   label: string;

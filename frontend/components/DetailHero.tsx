@@ -1,13 +1,13 @@
 import { use, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { RADIUS, SPACING, type ToneName } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import AppText from './AppText';
 import { getHeroTitleLayout } from './heroTitleLayout';
 import { IsScrolledContext } from './scrollState';
 import WrapRow from './WrapRow';
-import { RADIUS, SPACING, type ToneName } from '../constants/theme';
-import { useTheme } from '../context/ThemeContext';
-import { useAppNavigation } from '../hooks/useAppNavigation';
 
 export const HERO_PORTRAIT_SIZE = 104;
 const MAX_TITLE_FONT_SCALE = 1.3;

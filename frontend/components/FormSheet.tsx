@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Sheet from './Sheet';
 import { confirmDiscard } from '../hooks/useDiscardGuard';
+import Sheet from './Sheet';
 
 type Props = ComponentProps<typeof Sheet> & {
   hasUnsavedChanges: boolean;

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { BORDER_WIDTH, BUTTON_EDGE_WIDTH, MIN_TOUCH_SIZE, RADIUS } from '../constants/theme';
 import Icon, { type IconName } from './Icon';
 import Touchable from './Touchable';
 import { type ButtonVariant, useButtonColors } from './useButtonColors';
-import { BORDER_WIDTH, BUTTON_EDGE_WIDTH, MIN_TOUCH_SIZE, RADIUS } from '../constants/theme';
 
 type Props = {
   icon: IconName;

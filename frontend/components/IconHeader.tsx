@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING, type ToneName } from '../constants/theme';
 import AppText from './AppText';
 import type { IconName } from './Icon';
 import IconWell from './IconWell';
-import { SPACING, type ToneName } from '../constants/theme';
 
 type Props = {
   icon: IconName;

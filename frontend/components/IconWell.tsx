@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import Icon, { type IconName } from './Icon';
 import { RADIUS, type ToneName } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import Icon, { type IconName } from './Icon';
 
 type Props = {
   icon: IconName;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
-import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
-import { useTheme } from '../context/ThemeContext';
 
 export type ListRowProps = {
   title: string;

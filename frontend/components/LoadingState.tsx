@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import AppText from './AppText';
 import { SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import AppText from './AppText';
 
 type Props = {
   message: string;

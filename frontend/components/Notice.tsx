@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText';
-import Icon, { type IconName } from './Icon';
 import { RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import AppText from './AppText';
+import Icon, { type IconName } from './Icon';
 
 const DEFAULT_ICONS = {
   muted: 'information-circle',

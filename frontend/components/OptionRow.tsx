@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import CheckMark from './CheckMark';
 import { playSelectionHaptic } from './haptics';
 import Touchable from './Touchable';
-import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
 
 type Props = {
   role: 'checkbox' | 'radio';

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import Glyph from './Glyph';
 import type { GlyphName } from '../assets/glyphs.generated';
 import { RADIUS, type Tone } from '../constants/theme';
+import Glyph from './Glyph';
 
 const GLYPH_SCALE = 0.66;
 const IMAGE_SCALE = 0.92;

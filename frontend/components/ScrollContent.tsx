@@ -1,8 +1,8 @@
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { IsScrolledContext, useScrollState } from './scrollState';
 import { SPACING } from '../constants/theme';
+import { IsScrolledContext, useScrollState } from './scrollState';
 
 /** Leaves room for a field's error and the button under it. */
 const KEYBOARD_CLEARANCE = 120;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { RADIUS, SPACING } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
 import AppTextInput from './AppTextInput';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import { RADIUS, SPACING } from '../constants/theme';
-import { useTheme } from '../context/ThemeContext';
 
 const MAX_QUERY_LENGTH = 100;
 

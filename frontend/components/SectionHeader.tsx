@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText';
 import { SPACING } from '../constants/theme';
+import AppText from './AppText';
 
 type Props = {
   title: string;

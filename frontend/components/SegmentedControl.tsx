@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText';
-import Touchable from './Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import AppText from './AppText';
+import Touchable from './Touchable';
 
 type Props<Value> = {
   options: readonly { value: Value; label: string }[];

@@ -6,11 +6,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AppText from './AppText';
-import IconButton from './IconButton';
 import { RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useScreenBlur } from '../hooks/useScreenBlur';
+import AppText from './AppText';
+import IconButton from './IconButton';
 import OverlayHost from './overlay/OverlayHost';
 import { cancelConfirmation } from './overlay/overlayStore';
 import { useSheetMotion } from './useSheetMotion';

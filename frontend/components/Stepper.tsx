@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MIN_TOUCH_SIZE, type ToneName } from '../constants/theme';
+import { useNumberFormat } from '../hooks/useNumberFormat';
 import AppText from './AppText';
 import { playSelectionHaptic } from './haptics';
 import IconWell from './IconWell';
 import Touchable from './Touchable';
-import { MIN_TOUCH_SIZE, type ToneName } from '../constants/theme';
-import { useNumberFormat } from '../hooks/useNumberFormat';
 
 const WELL_SIZE = 32;
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AppText from './AppText';
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
+import AppText from './AppText';
 
 type Props = {
   title: string;

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText';
-import AppTextInput, { type AppTextInputProps } from './AppTextInput';
 import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import AppText from './AppText';
+import AppTextInput, { type AppTextInputProps } from './AppTextInput';
 
 export type TextFieldProps = AppTextInputProps & {
   label: string;

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
-import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
 
 type Props = {
   label: string;

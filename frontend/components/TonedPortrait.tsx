@@ -1,7 +1,7 @@
-import Portrait from './Portrait';
 import type { GlyphName } from '../assets/glyphs.generated';
 import type { ToneName } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import Portrait from './Portrait';
 
 export type PortraitAppearance = {
   size?: number;

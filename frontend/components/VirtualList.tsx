@@ -3,8 +3,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IsScrolledContext, useScrollState } from './scrollState';
 import { SPACING } from '../constants/theme';
+import { IsScrolledContext, useScrollState } from './scrollState';
 
 const DISABLED_POSITION_ANCHORING = { disabled: true };
 

@@ -1,6 +1,6 @@
+import type { Biome, TimeOfDay } from '../data/schema/map';
 import type { MarkerType } from './game';
 import type { Theme, ToneName } from './theme';
-import type { Biome, TimeOfDay } from '../data/schema/map';
 
 type BiomeColors = {
   coastline: string;

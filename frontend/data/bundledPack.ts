@@ -1,5 +1,5 @@
-import type { PackSource } from './packSource';
 import type { Language } from '../constants/languages';
+import type { PackSource } from './packSource';
 import type { PackTables, TableName, TextTable } from './schema/pack';
 
 // Metro needs literal paths. The functions defer evaluating a file until its first use.

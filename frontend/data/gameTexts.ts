@@ -1,6 +1,6 @@
-import type { PackSource } from './packSource';
 import type { ElementType, WorkType } from '../constants/game';
 import { FALLBACK_LANGUAGE, type Language } from '../constants/languages';
+import type { PackSource } from './packSource';
 
 export type NamedRecord = { nameKey: string };
 

@@ -1,5 +1,5 @@
-import type { PackSource } from './packSource';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import type { PackSource } from './packSource';
 
 type IconUris = { creatures: Map<string, string>; items: Map<string, string> };
 

@@ -1,5 +1,5 @@
-import type { GameTexts, NamedRecord } from './gameTexts';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import type { GameTexts, NamedRecord } from './gameTexts';
 
 const getCollator = memoizeByIdentity((texts: GameTexts) => new Intl.Collator(texts.language));
 

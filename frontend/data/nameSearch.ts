@@ -1,6 +1,6 @@
-import type { GameTexts, NamedRecord } from './gameTexts';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 import { normalizeSearchText } from '../utils/normalizeSearchText';
+import type { GameTexts, NamedRecord } from './gameTexts';
 
 /** Lower ranks sort first. */
 export const MATCH_RANK = { exact: 0, prefix: 1, substring: 2 } as const;

@@ -2,10 +2,10 @@ import { difference, sumBy } from 'es-toolkit';
 import { strFromU8, Unzip, type UnzipFileInfo, UnzipInflate, unzipSync } from 'fflate';
 import { z } from 'zod';
 
+import { createTimeSlicer } from '../utils/timeSlicer';
 import { getTablePath, PACK_FILE_PATHS } from './packLayout';
 import { PackUpdateError } from './PackUpdateError';
 import { PACK_SCHEMA_VERSION } from './schema/pack';
-import { createTimeSlicer } from '../utils/timeSlicer';
 
 const MAX_EXTRACTED_BYTES = 128 * 1024 * 1024;
 const MAX_MANIFEST_BYTES = 64 * 1024;

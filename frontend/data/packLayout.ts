@@ -1,5 +1,5 @@
-import { packTablesSchema, type TableName } from './schema/pack';
 import { type Language, LANGUAGES } from '../constants/languages';
+import { packTablesSchema, type TableName } from './schema/pack';
 
 export const TABLE_NAMES = packTablesSchema.keyof().options;
 

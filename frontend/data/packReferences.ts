@@ -1,5 +1,5 @@
-import { getElementNameKey, getWorkNameKey } from './gameTexts';
 import { ELEMENTS, WORK_TYPES } from '../constants/game';
+import { getElementNameKey, getWorkNameKey } from './gameTexts';
 import type { Marker } from './schema/map';
 import type { Pack, PackTables, TextTable } from './schema/pack';
 import type { Effect, RankedEffect } from './schema/skill';

@@ -1,11 +1,11 @@
 import { chunk, isPlainObject, pick } from 'es-toolkit';
 
+import { FALLBACK_LANGUAGE, LANGUAGES } from '../constants/languages';
+import { createTimeSlicer } from '../utils/timeSlicer';
 import { TABLE_NAMES } from './packLayout';
 import { assertEntryResolves, collectTargetIds, listReferences } from './packReferences';
 import type { PackSource } from './packSource';
 import { packSchema, type PackTables, packTablesSchema, type TextTable } from './schema/pack';
-import { FALLBACK_LANGUAGE, LANGUAGES } from '../constants/languages';
-import { createTimeSlicer } from '../utils/timeSlicer';
 
 // Batches are sized to fit in one time slice without a JIT compiler.
 const BATCH_ROW_COUNT = 50;

@@ -1,5 +1,5 @@
-import type { PackSource } from './packSource';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import type { PackSource } from './packSource';
 import type { PackTables } from './schema/pack';
 
 type KeyedTableName =

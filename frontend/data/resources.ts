@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
-import type { PackSource } from './packSource';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import type { PackSource } from './packSource';
 
 /** Returns the ids of the items that have resource markers on the map. */
 export const getResourceItemIds = memoizeByIdentity((pack: PackSource): ReadonlySet<string> => {

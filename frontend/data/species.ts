@@ -1,5 +1,5 @@
-import type { PackSource } from './packSource';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import type { PackSource } from './packSource';
 import type { Creature } from './schema/creature';
 
 /** Returns the creatures that can be caught and bred: base forms and variants, in index order. */

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { createArchive } from '../test/packArchives';
 import { expect, openTab, test } from './support/fixtures';
 import { BACKEND_URL } from './support/ports';
 import { completeSignIn } from './support/signIn';
-import { createArchive } from '../test/packArchives';
 
 const PACKS_URL = `${BACKEND_URL}/dev/datapacks`;
 

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { DEV_ADMIN_PASSWORD, type FakeGameServer } from '../dev/game-server/fakeGameServer';
 import { expect, openTab } from './support/fixtures';
 import { test } from './support/gameServerFixture';
-import { DEV_ADMIN_PASSWORD, type FakeGameServer } from '../dev/game-server/fakeGameServer';
 
 async function pressButton(page: Page, name: string) {
   await page.getByRole('button', { name, exact: true }).click();

@@ -3,9 +3,9 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
+import { FALLBACK_LANGUAGE, type Language } from '../constants/languages';
 import type englishMessages from './en.json';
 import { MESSAGE_LOADERS } from './messages';
-import { FALLBACK_LANGUAGE, type Language } from '../constants/languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

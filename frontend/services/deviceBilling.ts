@@ -3,6 +3,7 @@ import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
+import { REQUEST_TIMEOUT_MS } from '../config/limits';
 import {
   type Billing,
   type BuyResult,
@@ -12,7 +13,6 @@ import {
   type ProductId,
   type StorePurchase,
 } from './billing';
-import { REQUEST_TIMEOUT_MS } from '../config/limits';
 
 /** The error listener passes plain objects, so `instanceof` would not recognise them. */
 const storeErrorSchema = z.object({ code: z.string() });

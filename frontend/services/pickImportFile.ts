@@ -1,5 +1,5 @@
-import type { FileService, PickedFile } from './files';
 import { MAX_IMPORT_FILE_BYTES } from '../config/limits';
+import type { FileService, PickedFile } from './files';
 
 export type ImportFileResult =
   | { status: 'cancelled' }

@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 import type { PersistStorage, StorageValue } from 'zustand/middleware';
 
-import { reportFailedWrite, reportSuccessfulWrite, reportUnreadableValue } from './storageStatus';
 import { MAX_STORED_VALUE_BYTES } from '../config/limits';
 import { parseJson } from '../utils/parseJson';
+import { reportFailedWrite, reportSuccessfulWrite, reportUnreadableValue } from './storageStatus';
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 

@@ -1,11 +1,11 @@
-import { createFakeBackend } from './fakeBackend';
-import { createFakeBilling } from './fakeBilling';
-import { createFakePackStorage } from './fakePackStorage';
-import PlaceholderAdSlot from './PlaceholderAdSlot';
 import type { FileService } from '../services/files';
 import type { NetworkService, NetworkState } from '../services/network';
 import type { SecureStorage } from '../services/secureStorage';
 import type { Services } from '../services/services';
+import { createFakeBackend } from './fakeBackend';
+import { createFakeBilling } from './fakeBilling';
+import { createFakePackStorage } from './fakePackStorage';
+import PlaceholderAdSlot from './PlaceholderAdSlot';
 
 export function createFakeSecureStorage(values = new Map<string, string>()): SecureStorage {
   return {

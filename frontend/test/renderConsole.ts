@@ -1,8 +1,8 @@
-import { createFakeSecureStorage } from './fakeServices';
-import { renderApp } from './renderApp';
 import { DEV_ADMIN_PASSWORD, type FakeGameServer } from '../dev/game-server/fakeGameServer';
 import { saveServer } from '../features/servers/serversStore';
 import type { Services } from '../services/services';
+import { createFakeSecureStorage } from './fakeServices';
+import { renderApp } from './renderApp';
 
 /** Saves `gameServer` under the id `home`, and returns the storage that holds its password. */
 export async function saveFakeServer({ port }: FakeGameServer) {

@@ -1,10 +1,10 @@
 import { fireEventAsync, screen, type userEvent } from '@testing-library/react-native';
 
+import { SESSION_KEY } from '../features/account/sessionStore';
+import type { Services } from '../services/services';
 import { TEST_SESSION, VALID_CODE } from './fakeBackend';
 import { createFakeSecureStorage } from './fakeServices';
 import { renderApp } from './renderApp';
-import { SESSION_KEY } from '../features/account/sessionStore';
-import type { Services } from '../services/services';
 
 type User = ReturnType<typeof userEvent.setup>;
 

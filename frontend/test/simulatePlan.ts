@@ -1,6 +1,5 @@
 import { union } from 'es-toolkit';
 
-import { breedingTable, pickRandom, type RandomSource, rollIv } from './breedingFixtures';
 import type { Gender } from '../constants/game';
 import {
   findMateStepIndex,
@@ -8,6 +7,7 @@ import {
   type PlanStep,
 } from '../features/breeding/planner/plan';
 import { type Individual, IV_STATS, type IvStat } from '../features/roster/individual';
+import { breedingTable, pickRandom, type RandomSource, rollIv } from './breedingFixtures';
 
 // This module rolls the game's dice directly and shares no probability code with the planner.
 

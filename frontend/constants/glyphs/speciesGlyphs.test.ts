@@ -1,8 +1,8 @@
 import { countBy } from 'es-toolkit';
 
-import { SPECIES_GLYPHS } from './speciesGlyphs';
 import { bundledPack } from '../../data/bundledPack';
 import { getAllSpecies } from '../../data/species';
+import { SPECIES_GLYPHS } from './speciesGlyphs';
 
 it('has an entry for every base species and for nothing else', () => {
   const baseSpeciesIds = getAllSpecies(bundledPack)

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { effectSchema } from './skill';
 import { ITEM_CATEGORIES, ITEM_STAT_NAMES } from '../../constants/game';
+import { effectSchema } from './skill';
 
 export const itemSchema = z.object({
   id: z.string(),

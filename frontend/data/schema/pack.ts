@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { LANGUAGES } from '../../constants/languages';
 import { breedComboSchema } from './breedCombo';
 import { creatureSchema } from './creature';
 import { encounterSchema } from './encounter';
@@ -15,7 +16,6 @@ import {
 import { rulesSchema } from './rules';
 import { skillSchema } from './skill';
 import { structureSchema, technologySchema } from './technology';
-import { LANGUAGES } from '../../constants/languages';
 
 /** Incremented when a released app could not read the new tables. */
 export const PACK_SCHEMA_VERSION = 1;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { ingredientSchema } from './item';
 import { POINT_TYPES } from '../../constants/game';
+import { ingredientSchema } from './item';
 
 export const technologySchema = z.object({
   id: z.string(),

@@ -9,9 +9,9 @@ import { text } from 'node:stream/consumers';
 
 import { z } from 'zod';
 
+import { parseJson } from '../../utils/parseJson';
 import { createGameState, type GameState, isShutDown, restartIfDue } from './gameState';
 import { findRoute } from './routes';
-import { parseJson } from '../../utils/parseJson';
 
 export const DEV_ADMIN_PASSWORD = 'dev-admin';
 

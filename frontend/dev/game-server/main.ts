@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 
-import { DEV_ADMIN_PASSWORD, startFakeGameServer } from './fakeGameServer';
 import { DEFAULT_PORT } from '../../features/servers/serverAddress';
+import { DEV_ADMIN_PASSWORD, startFakeGameServer } from './fakeGameServer';
 
 /** Returns an address that both a phone on the LAN and the browser preview can use. */
 function findLanAddress(): string {

@@ -1,5 +1,5 @@
-import { test as baseTest } from './fixtures';
 import { type FakeGameServer, startFakeGameServer } from '../../dev/game-server/fakeGameServer';
+import { test as baseTest } from './fixtures';
 
 /** Gives each test a fake game server of its own, on a free loopback port. */
 export const test = baseTest.extend<{ gameServer: FakeGameServer }>({

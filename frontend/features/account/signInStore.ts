@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import { saveSession } from './sessionStore';
 import type { BackendClient } from '../../api/backendClient';
 import type { Services } from '../../services/services';
+import { saveSession } from './sessionStore';
 
 const RESEND_DELAY_MS = 60_000;
 

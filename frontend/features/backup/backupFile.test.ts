@@ -1,6 +1,6 @@
+import { setCatchCount } from '../progress/progressStore';
 import { parseBackup, serializeBackup } from './backupFile';
 import { BACKUP_STORES } from './backupStores';
-import { setCatchCount } from '../progress/progressStore';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 

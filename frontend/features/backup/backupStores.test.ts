@@ -1,7 +1,5 @@
 import fc from 'fast-check';
 
-import { parseBackup, serializeBackup } from './backupFile';
-import { BACKUP_STORES, restoreBackup } from './backupStores';
 import { resetStores } from '../../test/resettableZustand';
 import { useBasesStore } from '../bases/basesStore';
 import { useTeamsStore } from '../boss-team/teamsStore';
@@ -10,6 +8,8 @@ import { setCatchCount, setDone, useProgressStore } from '../progress/progressSt
 import { useRosterStore } from '../roster/rosterStore';
 import { useServersStore } from '../servers/serversStore';
 import { usePlayerLevelStore } from '../technology/playerLevelStore';
+import { parseBackup, serializeBackup } from './backupFile';
+import { BACKUP_STORES, restoreBackup } from './backupStores';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 

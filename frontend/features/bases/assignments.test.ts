@@ -1,6 +1,6 @@
+import { createBasesState, getQuantitiesByName } from '../../test/baseFixtures';
 import { decrementAssignment, incrementAssignment, limitAssignments } from './assignments';
 import type { BasesState } from './basesState';
-import { createBasesState, getQuantitiesByName } from '../../test/baseFixtures';
 
 function addBoarToFarm(state: BasesState, catchCount: number) {
   const base = { id: 'Farm', worldId: 'Isle', name: 'Farm', order: 0 };

@@ -1,3 +1,4 @@
+import { createBasesState } from '../../test/baseFixtures';
 import {
   addBase,
   applyBaseIndex,
@@ -8,7 +9,6 @@ import {
   removeBases,
   removeWorld,
 } from './basesState';
-import { createBasesState } from '../../test/baseFixtures';
 
 const THREE_BASES = createBasesState({ Isle: { Farm: {}, Mine: {}, Ranch: {} } });
 

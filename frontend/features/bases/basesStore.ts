@@ -1,5 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
+import {
+  commitStoreUpdates,
+  createPersistedStore,
+  createStoreUpdate,
+} from '../../storage/persistedStore';
+import { useProgressStore } from '../progress/progressStore';
+import { useRosterStore } from '../roster/rosterStore';
 import { type AssignmentResult, decrementAssignment, incrementAssignment } from './assignments';
 import {
   addBase,
@@ -13,13 +20,6 @@ import {
   removeBases,
   removeWorld,
 } from './basesState';
-import {
-  commitStoreUpdates,
-  createPersistedStore,
-  createStoreUpdate,
-} from '../../storage/persistedStore';
-import { useProgressStore } from '../progress/progressStore';
-import { useRosterStore } from '../roster/rosterStore';
 
 export const useBasesStore = createPersistedStore({
   name: 'bases',

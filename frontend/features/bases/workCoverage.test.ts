@@ -1,9 +1,9 @@
-import { analyzeBase, listBaseWarnings, listWorkerGroups, suggestWorkers } from './workCoverage';
 import { WORK_TYPES } from '../../constants/game';
 import { bundledPack } from '../../data/bundledPack';
 import type { Creature } from '../../data/schema/creature';
 import { createBasesState } from '../../test/baseFixtures';
 import { createCreature } from '../../test/packFixtures';
+import { analyzeBase, listBaseWarnings, listWorkerGroups, suggestWorkers } from './workCoverage';
 
 it('hides an assignment whose species the pack lacks', () => {
   const { assignments } = createBasesState({ Isle: { Farm: { Removed: 1, Boar: 2 } } });

@@ -1,10 +1,10 @@
 import { sortBy, sumBy } from 'es-toolkit';
 
-import type { Assignment } from './basesState';
 import { WORK_TYPES, type WorkType } from '../../constants/game';
 import type { PackSource } from '../../data/packSource';
 import { findRecord } from '../../data/records';
 import type { Creature } from '../../data/schema/creature';
+import type { Assignment } from './basesState';
 
 const MAX_SUGGESTION_COUNT = 2;
 

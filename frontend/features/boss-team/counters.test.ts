@@ -1,7 +1,7 @@
-import { type Counter, listMissingCounters, suggestTeam } from './counters';
 import type { Encounter } from '../../data/schema/encounter';
 import { createCatchProgress } from '../../test/baseFixtures';
 import { createCreature, createPack } from '../../test/packFixtures';
+import { type Counter, listMissingCounters, suggestTeam } from './counters';
 
 const HIGH_STATS = { hp: 150, atk: 150, def: 150, speed: 500 };
 

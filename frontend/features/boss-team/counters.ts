@@ -1,7 +1,5 @@
 import { maxBy, meanBy, memoize, sortBy } from 'es-toolkit';
 
-import { getMatchup, listBosses, type Matchup } from './matchup';
-import { MAX_TEAM_SIZE } from './teamsState';
 import type { PackSource } from '../../data/packSource';
 import type { Creature } from '../../data/schema/creature';
 import type { Encounter } from '../../data/schema/encounter';
@@ -9,6 +7,8 @@ import type { ElementChart } from '../../data/schema/rules';
 import { getAllSpecies, getSpeciesId } from '../../data/species';
 import { isColorVariant } from '../catalog/creatureFamily';
 import type { CatchRecords } from '../progress/progress';
+import { getMatchup, listBosses, type Matchup } from './matchup';
+import { MAX_TEAM_SIZE } from './teamsState';
 
 const MAX_MISSING_COUNTER_COUNT = 5;
 

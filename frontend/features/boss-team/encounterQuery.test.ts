@@ -1,6 +1,6 @@
-import { EMPTY_ENCOUNTER_QUERY, type EncounterQuery, queryEncounters } from './encounterQuery';
 import { bundledPack } from '../../data/bundledPack';
 import { createGameTexts } from '../../data/gameTexts';
+import { EMPTY_ENCOUNTER_QUERY, type EncounterQuery, queryEncounters } from './encounterQuery';
 
 const texts = createGameTexts(bundledPack, 'en');
 const BOSS_PROGRESS = { 'tower:GrassBoss': { done: true, updatedAt: 0 } };

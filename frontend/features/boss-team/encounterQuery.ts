@@ -1,12 +1,12 @@
 import { intersection, uniq } from 'es-toolkit';
 
-import { listBosses } from './matchup';
 import type { ElementType } from '../../constants/game';
 import type { GameTexts } from '../../data/gameTexts';
 import { findNameMatches, searchByName } from '../../data/nameSearch';
 import type { PackSource } from '../../data/packSource';
 import type { Encounter } from '../../data/schema/encounter';
 import type { Progress } from '../progress/progress';
+import { listBosses } from './matchup';
 
 export type EncounterQuery = {
   text: string;

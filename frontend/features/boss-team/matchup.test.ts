@@ -1,7 +1,7 @@
-import { getMatchup, rateAdvantage, rateTeam, type Rating } from './matchup';
 import type { ElementType } from '../../constants/game';
 import { bundledPack } from '../../data/bundledPack';
 import { createCreature } from '../../test/packFixtures';
+import { getMatchup, rateAdvantage, rateTeam, type Rating } from './matchup';
 
 function createMatchup(memberElements: ElementType[], bossElements: ElementType[]) {
   return getMatchup(

@@ -1,5 +1,5 @@
-import { applyTeam, isValidTeam, limitTeamMembers } from './teamsState';
 import { createCatchProgress } from '../../test/baseFixtures';
+import { applyTeam, isValidTeam, limitTeamMembers } from './teamsState';
 
 const TEAM = { id: '1', encounterId: 'tower:GrassBoss', creatureIds: ['Boar', 'Anubis', 'Boar'] };
 const CATCH_RECORDS = createCatchProgress({ Boar: 2, Anubis: 9 }).creature;

@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createPersistedStore } from '../../storage/persistedStore';
+import { useProgressStore } from '../progress/progressStore';
 import {
   applyTeam,
   EMPTY_TEAMS_STATE,
@@ -7,8 +9,6 @@ import {
   isValidTeam,
   teamsStateSchema,
 } from './teamsState';
-import { createPersistedStore } from '../../storage/persistedStore';
-import { useProgressStore } from '../progress/progressStore';
 
 export const useTeamsStore = createPersistedStore({
   name: 'teams',

@@ -1,10 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import { create } from 'zustand';
 
-import { EMPTY_GOAL, type Goal } from './planner/plan';
-import type { SavedChain } from './savedChain';
 import type { PackSource } from '../../data/packSource';
 import { findRecord } from '../../data/records';
+import { EMPTY_GOAL, type Goal } from './planner/plan';
+import type { SavedChain } from './savedChain';
 
 export const BREEDING_MODES = ['parents', 'child', 'chain'] as const;
 type BreedingMode = (typeof BREEDING_MODES)[number];

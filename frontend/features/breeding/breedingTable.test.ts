@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit';
 
-import { createBreedingTable, findChildren, findParentPairs } from './breedingTable';
 import type { Creature } from '../../data/schema/creature';
 import { breedingTable, SPECIES_IDS } from '../../test/breedingFixtures';
 import { createCreature } from '../../test/packFixtures';
+import { createBreedingTable, findChildren, findParentPairs } from './breedingTable';
 
 describe('findChildren with the bundled pack', () => {
   it.each([

@@ -1,12 +1,12 @@
 import { compact, once, uniq } from 'es-toolkit';
 
-import { listChildIdsByRank } from './rankRule';
 import type { PackSource } from '../../data/packSource';
 import type { BreedCombo } from '../../data/schema/breedCombo';
 import type { Creature } from '../../data/schema/creature';
 import { getSpeciesId } from '../../data/species';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 import { isColorVariant } from '../catalog/creatureFamily';
+import { listChildIdsByRank } from './rankRule';
 
 /** A node of the breeding graph. Searches follow these references instead of looking up ids. */
 export type Species = {

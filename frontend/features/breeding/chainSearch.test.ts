@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { breedingTable, SPECIES_IDS } from '../../test/breedingFixtures';
 import { findChildren } from './breedingTable';
 import { type ChainStep, findShortestChain } from './chainSearch';
-import { breedingTable, SPECIES_IDS } from '../../test/breedingFixtures';
 
 const smallRosters = fc.uniqueArray(fc.constantFrom(...SPECIES_IDS), {
   minLength: 2,

@@ -1,7 +1,7 @@
-import { createBreedingTable } from './breedingTable';
-import { findRestriction, getPairKey, listBreedableChildren, listRankedPairs } from './parentPairs';
 import { breedingTable, SPECIES_IDS } from '../../test/breedingFixtures';
 import { createCreature } from '../../test/packFixtures';
+import { createBreedingTable } from './breedingTable';
+import { findRestriction, getPairKey, listBreedableChildren, listRankedPairs } from './parentPairs';
 
 const smallTable = createBreedingTable(
   [

@@ -1,5 +1,5 @@
-import { type BreedingTable, createCombo, findParentPairs } from './breedingTable';
 import type { BreedCombo } from '../../data/schema/breedCombo';
+import { type BreedingTable, createCombo, findParentPairs } from './breedingTable';
 
 /** Exceeds any sum of levels, so that fewer catches always cost less than more catches. */
 const BASE_CATCH_COST = 1000;

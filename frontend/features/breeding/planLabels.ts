@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { PlanStep } from './planner/plan';
 import { IV_STATS, type Ivs, type IvStat, MAX_PASSIVE_COUNT } from '../roster/individual';
+import type { PlanStep } from './planner/plan';
 
 /** Returns labels such as "Attack 90+". */
 export function listMinIvLabels(t: TFunction, minIvs: Ivs): { stat: IvStat; label: string }[] {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import type { BreedCombo } from '../../data/schema/breedCombo';
 import { type BreedingTable, findChildren } from './breedingTable';
 import type { ChainStep } from './chainSearch';
 import { goalSchema, planStepSchema } from './planner/plan';
-import type { BreedCombo } from '../../data/schema/breedCombo';
 
 export const MAX_NOTE_LENGTH = 500;
 /** Keeps the stored chains under `MAX_STORED_VALUE_BYTES`. */

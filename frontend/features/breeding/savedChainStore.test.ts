@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 
+import { breedingTable } from '../../test/breedingFixtures';
 import { isChainOutdated, type SavedChain } from './savedChain';
 import { saveChain, useSavedChainStore } from './savedChainStore';
-import { breedingTable } from '../../test/breedingFixtures';
 
 const step = { parentA: 'SheepBall', parentB: 'ChickenPal', child: 'Ganesha' };
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { MAX_SAVED_CHAIN_COUNT, type SavedChain, savedChainSchema } from './savedChain';
 import { createPersistedStore } from '../../storage/persistedStore';
+import { MAX_SAVED_CHAIN_COUNT, type SavedChain, savedChainSchema } from './savedChain';
 
 export const useSavedChainStore = createPersistedStore({
   name: 'chains',

@@ -1,7 +1,7 @@
-import { createBreedingTable } from './breedingTable';
-import { findChainWithCatches, searchCatchSuggestions } from './wildChains';
 import { breedingTable, runToCompletion } from '../../test/breedingFixtures';
 import { createCreature } from '../../test/packFixtures';
+import { createBreedingTable } from './breedingTable';
+import { findChainWithCatches, searchCatchSuggestions } from './wildChains';
 
 const WILD_LEVELS = { HighA: 50, HighB: 40, LowA: 5, LowB: 6, NeverWild: undefined, Target: 1 };
 

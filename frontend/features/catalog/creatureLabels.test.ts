@@ -1,7 +1,7 @@
-import { getFormLabel } from './creatureLabels';
 import { bundledPack } from '../../data/bundledPack';
 import { getRecord } from '../../data/records';
 import { createI18n } from '../../locales/i18n';
+import { getFormLabel } from './creatureLabels';
 
 const { t } = createI18n('en');
 

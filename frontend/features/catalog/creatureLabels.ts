@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import { getCreatureForm, isColorVariant, isHardModeForm } from './creatureFamily';
 import type { PackSource } from '../../data/packSource';
 import { getRecord } from '../../data/records';
 import type { Creature, Drop } from '../../data/schema/creature';
 import type { Encounter } from '../../data/schema/encounter';
 import { formatCreatureNumber, getSpeciesId } from '../../data/species';
 import { joinDetails } from '../../utils/joinDetails';
+import { getCreatureForm, isColorVariant, isHardModeForm } from './creatureFamily';
 
 export function getNumberLabel(t: TFunction, creature: Creature): string {
   const number = formatCreatureNumber(creature);

@@ -1,6 +1,6 @@
-import { searchCreatures } from './creatureSearch';
 import { createGameTexts } from '../../data/gameTexts';
 import { createCreature, createPack } from '../../test/packFixtures';
+import { searchCreatures } from './creatureSearch';
 
 const creatures = [
   createCreature({ id: 'FiftyTwo', number: 52 }),

@@ -1,5 +1,5 @@
-import { getDamageMultiplier } from './elementMatchups';
 import { bundledPack } from '../../data/bundledPack';
+import { getDamageMultiplier } from './elementMatchups';
 
 const { elementChart } = bundledPack.getTable('rules');
 

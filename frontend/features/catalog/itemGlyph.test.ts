@@ -1,6 +1,6 @@
-import { getItemGlyph } from './itemGlyph';
 import { bundledPack } from '../../data/bundledPack';
 import { getRecord } from '../../data/records';
+import { getItemGlyph } from './itemGlyph';
 
 it.each([
   ['own id', 'MachineParts2', 'circuitry'],

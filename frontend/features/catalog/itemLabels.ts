@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import { getItemRarity } from './itemRarity';
 import type { Item } from '../../data/schema/item';
 import { joinDetails } from '../../utils/joinDetails';
+import { getItemRarity } from './itemRarity';
 
 export function getRarityLabel(t: TFunction, item: Item): string {
   return t(`items.rarities.${getItemRarity(item)}`);

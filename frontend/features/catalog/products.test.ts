@@ -1,9 +1,9 @@
+import { bundledPack } from '../../data/bundledPack';
 import {
   findProductsByIngredient,
   findProductsBySchematic,
   findProductsByWorkbench,
 } from './products';
-import { bundledPack } from '../../data/bundledPack';
 
 it('lists a structure that uses an ingredient, with the quantity', () => {
   const products = findProductsByIngredient(bundledPack, 'Wood');

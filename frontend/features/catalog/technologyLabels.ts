@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 
-import { isItem } from './products';
-import { getRewards } from './technologyRewards';
 import type { PointType } from '../../constants/game';
 import type { ToneName } from '../../constants/theme';
 import type { GameTexts } from '../../data/gameTexts';
 import type { PackSource } from '../../data/packSource';
 import type { Technology } from '../../data/schema/technology';
 import { joinDetails } from '../../utils/joinDetails';
+import { isItem } from './products';
+import { getRewards } from './technologyRewards';
 
 export type Cost = Pick<Technology, 'pointType' | 'cost'>;
 

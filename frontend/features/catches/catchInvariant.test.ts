@@ -3,8 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { raiseCatchCountsToUsage } from './catchUsage';
-import { changeCatchCount } from './changeCatchCount';
 import { bundledPack } from '../../data/bundledPack';
 import { createCatchProgress } from '../../test/baseFixtures';
 import { resetStores } from '../../test/resettableZustand';
@@ -25,6 +23,8 @@ import { resolveSummary } from '../bases/import/resolveSummary';
 import type { SummaryWorld } from '../bases/saveSummary';
 import { saveTeam, useTeamsStore } from '../boss-team/teamsStore';
 import { useProgressStore } from '../progress/progressStore';
+import { raiseCatchCountsToUsage } from './catchUsage';
+import { changeCatchCount } from './changeCatchCount';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 

@@ -1,8 +1,8 @@
-import { raiseCatchCountsToUsage } from './catchUsage';
 import { createBasesState, createCatchProgress } from '../../test/baseFixtures';
 import { EMPTY_BASES_STATE } from '../bases/basesState';
 import { EMPTY_TEAMS_STATE } from '../boss-team/teamsState';
 import { EMPTY_PROGRESS } from '../progress/progress';
+import { raiseCatchCountsToUsage } from './catchUsage';
 
 const BASES_STATE = createBasesState({
   Isle: { Farm: { Boar: 1 }, Mine: { Boar: 2 } },

@@ -1,3 +1,5 @@
+import { createGameTexts } from '../../data/gameTexts';
+import { createCreature, createPack } from '../../test/packFixtures';
 import {
   EMPTY_FILTERS,
   type IndexFilters,
@@ -5,8 +7,6 @@ import {
   queryIndex,
   sortCreatures,
 } from './indexQuery';
-import { createGameTexts } from '../../data/gameTexts';
-import { createCreature, createPack } from '../../test/packFixtures';
 
 const strongStats = { hp: 100, atk: 150, def: 100, speed: 500 };
 const creatures = [

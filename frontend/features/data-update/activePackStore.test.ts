@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { restoreInstalledPack, switchToPack, useActivePackStore } from './activePackStore';
 import { bundledPack } from '../../data/bundledPack';
 import { extractArchive } from '../../data/packArchive';
 import type { PackStorage } from '../../services/packStorage';
 import { createFakePackStorage } from '../../test/fakePackStorage';
 import { createArchive, createRelease } from '../../test/packArchives';
+import { restoreInstalledPack, switchToPack, useActivePackStore } from './activePackStore';
 
 const archive = createArchive();
 const release = createRelease(archive);

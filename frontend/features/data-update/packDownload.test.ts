@@ -1,8 +1,8 @@
 import { delay } from 'es-toolkit';
 
-import { downloadPack } from './packDownload';
 import type { PackStorage } from '../../services/packStorage';
 import { createFakePackStorage, createStalledPackStorage } from '../../test/fakePackStorage';
+import { downloadPack } from './packDownload';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

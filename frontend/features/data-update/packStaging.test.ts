@@ -1,6 +1,5 @@
 import { omit } from 'es-toolkit';
 
-import { stagePack } from './packStaging';
 import { createInstalledPack } from '../../data/installedPack';
 import { createFakePackStorage } from '../../test/fakePackStorage';
 import {
@@ -9,6 +8,7 @@ import {
   createRelease,
   UPDATE_MANIFEST,
 } from '../../test/packArchives';
+import { stagePack } from './packStaging';
 
 const validArchive = createArchive();
 

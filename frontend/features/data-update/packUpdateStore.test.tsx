@@ -1,11 +1,11 @@
 import Constants from 'expo-constants';
 
-import { offerRelease, updateOnWifi, usePackUpdateStore } from './packUpdateStore';
 import type { Services } from '../../services/services';
 import { createFakeBackend } from '../../test/fakeBackend';
 import { createFakePackStorage } from '../../test/fakePackStorage';
 import { createFakeNetwork, createFakeServices } from '../../test/fakeServices';
 import { createArchive, createRelease } from '../../test/packArchives';
+import { offerRelease, updateOnWifi, usePackUpdateStore } from './packUpdateStore';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
 

@@ -1,16 +1,16 @@
 import { create } from 'zustand';
 
-import { switchToPack, useActivePackStore } from './activePackStore';
-import { verifyChecksum } from './packChecksum';
-import { downloadPack } from './packDownload';
-import { stagePack } from './packStaging';
-import { isRejectedRelease, recordInstallFailure } from './rejectedPackStore';
 import type { BackendClient } from '../../api/backendClient';
 import type { PackRelease } from '../../api/backendSchemas';
 import { convertToPackUpdateError, type PackUpdateFailure } from '../../data/PackUpdateError';
 import { isNewerVersion } from '../../data/packVersion';
 import type { DownloadProgress, PackStorage } from '../../services/packStorage';
 import type { Services } from '../../services/services';
+import { switchToPack, useActivePackStore } from './activePackStore';
+import { verifyChecksum } from './packChecksum';
+import { downloadPack } from './packDownload';
+import { stagePack } from './packStaging';
+import { isRejectedRelease, recordInstallFailure } from './rejectedPackStore';
 
 export type PackUpdate =
   | { step: 'idle' }

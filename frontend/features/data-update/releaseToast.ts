@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { installUpdate, usePackUpdateStore } from './packUpdateStore';
 import type { PackRelease } from '../../api/backendSchemas';
 import { showToast } from '../../components/overlay/overlayStore';
 import type { PackStorage } from '../../services/packStorage';
+import { installUpdate, usePackUpdateStore } from './packUpdateStore';
 
 /** Offers a release on whichever screen is open. Settings has the progress and any error's cause. */
 export function showReleaseToast(

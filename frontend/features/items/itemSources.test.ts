@@ -1,3 +1,6 @@
+import { bundledPack } from '../../data/bundledPack';
+import type { Marker } from '../../data/schema/map';
+import { createCreature, createPack } from '../../test/packFixtures';
 import {
   findDropSources,
   findNearestFastTravel,
@@ -5,9 +8,6 @@ import {
   findRanchProducers,
   findRecipes,
 } from './itemSources';
-import { bundledPack } from '../../data/bundledPack';
-import type { Marker } from '../../data/schema/map';
-import { createCreature, createPack } from '../../test/packFixtures';
 
 function createMarker(fields: Partial<Marker> & { id: string }): Marker {
   return { type: 'merchant', mapId: 'MainMap', x: 0, y: 0, refId: fields.id, ...fields };

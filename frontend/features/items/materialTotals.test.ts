@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { getMaterialTotals } from './materialTotals';
 import { bundledPack } from '../../data/bundledPack';
 import type { Ingredient, Item, Recipe } from '../../data/schema/item';
 import { createPack } from '../../test/packFixtures';
+import { getMaterialTotals } from './materialTotals';
 
 function createIngredients(quantities: Record<string, number>): Ingredient[] {
   return Object.entries(quantities).map(([itemId, qty]) => ({ itemId, qty }));

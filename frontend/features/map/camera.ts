@@ -1,7 +1,7 @@
 // The functions marked as worklets also run on the UI thread. A worklet captures the functions that
 // it calls when it is defined, so those come first.
-import { MAP_SIZE, type Point } from './coordinates';
 import type { Bounds } from '../../data/schema/map';
+import { MAP_SIZE, type Point } from './coordinates';
 
 /** The side of the map in points at zoom 0. Each zoom level doubles it. */
 export const MAP_POINTS_AT_ZOOM_0 = 256;

@@ -1,6 +1,6 @@
+import { bundledPack } from '../../data/bundledPack';
 import { findBounds, findGameCoordinates, projectToMap } from './coordinates';
 import { getWorldMap } from './markers';
-import { bundledPack } from '../../data/bundledPack';
 
 it.each([
   ['Anubis', 'MainMap', -167230, 96430, 4641.2, 2921.2],

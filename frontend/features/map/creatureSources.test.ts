@@ -1,9 +1,9 @@
 import { uniq } from 'es-toolkit';
 
-import { hasParentPairs, listCreatureMarkers, listSpawnMapIds } from './creatureSources';
-import { findSpawnAreaPath } from './spawns';
 import { bundledPack as pack } from '../../data/bundledPack';
 import { getAllSpecies } from '../../data/species';
+import { hasParentPairs, listCreatureMarkers, listSpawnMapIds } from './creatureSources';
+import { findSpawnAreaPath } from './spawns';
 
 it('finds 261 species in the overworld', () => {
   const species = getAllSpecies(pack).filter(({ id }) => listSpawnMapIds(pack, id).length > 0);

@@ -1,11 +1,11 @@
-import { listMarkersOfType } from './markers';
-import { listCreatureSpawns } from './spawns';
 import { MAP_IDS, type MapId } from '../../constants/game';
 import type { PackSource } from '../../data/packSource';
 import { getRecord } from '../../data/records';
 import type { Creature } from '../../data/schema/creature';
 import type { Marker } from '../../data/schema/map';
 import { getSpeciesId } from '../../data/species';
+import { listMarkersOfType } from './markers';
+import { listCreatureSpawns } from './spawns';
 
 function listBossMarkers(pack: PackSource, speciesId: string): Marker[] {
   const isOfSpecies = (bossId: string): boolean =>

@@ -1,10 +1,10 @@
 import { without } from 'es-toolkit';
 import { z } from 'zod';
 
-import { clearSubject } from './mapViewStore';
-import { DEFAULT_MARKER_TYPES } from './markers';
 import { MARKER_TYPES, type MarkerType } from '../../constants/game';
 import { createPersistedStore } from '../../storage/persistedStore';
+import { clearSubject } from './mapViewStore';
+import { DEFAULT_MARKER_TYPES } from './markers';
 
 const mapFilterSchema = z.object({
   markerTypes: z.array(z.enum(MARKER_TYPES)),

@@ -1,11 +1,11 @@
-import { findBounds, type Point, projectSpawnPositions, projectToMap } from './coordinates';
-import { listCreatureMarkers, listSpawnMapIds } from './creatureSources';
-import { getWorldMap, listMarkersOfType, listSpawners } from './markers';
-import { listCreatureSpawns, mergeLevelRanges } from './spawns';
 import { MAP_IDS, type MapId } from '../../constants/game';
 import type { PackSource } from '../../data/packSource';
 import { findRecord, getRecord } from '../../data/records';
 import type { Bounds, Marker, TimeOfDay } from '../../data/schema/map';
+import { findBounds, type Point, projectSpawnPositions, projectToMap } from './coordinates';
+import { listCreatureMarkers, listSpawnMapIds } from './creatureSources';
+import { getWorldMap, listMarkersOfType, listSpawners } from './markers';
+import { listCreatureSpawns, mergeLevelRanges } from './spawns';
 
 /** The one species, encounter or resource item that the map is filtered to. */
 export type MapSubject = { table: 'creatures' | 'encounters' | 'items'; id: string };

@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 
+import type { MapId } from '../../constants/game';
+import type { PackSource } from '../../data/packSource';
+import type { Marker, TimeOfDay } from '../../data/schema/map';
 import {
   centerOnMarker,
   createSubjectView,
@@ -7,9 +10,6 @@ import {
   type MapSubject,
   type MapView,
 } from './mapView';
-import type { MapId } from '../../constants/game';
-import type { PackSource } from '../../data/packSource';
-import type { Marker, TimeOfDay } from '../../data/schema/map';
 
 export const useMapViewStore = create<MapView>(() => DEFAULT_MAP_VIEW);
 

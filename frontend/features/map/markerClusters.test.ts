@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { MARKER_TYPES, type MarkerType } from '../../constants/game';
+import { bundledPack } from '../../data/bundledPack';
+import type { Marker } from '../../data/schema/map';
 import { createCamera } from './camera';
 import {
   createClusterIndex,
@@ -8,9 +11,6 @@ import {
   listVisiblePins,
 } from './markerClusters';
 import { getWorldMap, listMarkers } from './markers';
-import { MARKER_TYPES, type MarkerType } from '../../constants/game';
-import { bundledPack } from '../../data/bundledPack';
-import type { Marker } from '../../data/schema/map';
 
 /** One centimetre is one map unit. */
 const WORLD_BOUNDS = { minX: -8192, maxX: 0, minY: 0, maxY: 8192 };

@@ -1,6 +1,8 @@
 import { clamp } from 'es-toolkit';
 import Supercluster from 'supercluster';
 
+import type { MarkerType } from '../../constants/game';
+import type { Bounds, Marker } from '../../data/schema/map';
 import {
   type Camera,
   createCamera,
@@ -11,8 +13,6 @@ import {
   type Size,
 } from './camera';
 import { MAP_SIZE, type Point, projectToMap } from './coordinates';
-import type { MarkerType } from '../../constants/game';
-import type { Bounds, Marker } from '../../data/schema/map';
 
 /** With the selected marker, which is drawn separately, at most 150 marker views are mounted. */
 const MAX_PIN_COUNT = 149;

@@ -1,6 +1,6 @@
-import type { LevelRange } from './spawns';
 import type { PackSource } from '../../data/packSource';
 import type { Marker } from '../../data/schema/map';
+import type { LevelRange } from './spawns';
 
 type CreatureEntry = LevelRange & { creatureId: string; isBoss?: boolean; isNightOnly?: boolean };
 type ProductEntry = { itemId: string; qty: number; price: number; currencyItemId: string };

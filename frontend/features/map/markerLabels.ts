@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 
-import { findGameCoordinates } from './coordinates';
-import { findMarkerEncounter, findMarkerItem } from './markers';
-import type { LevelRange } from './spawns';
 import type { ActivePack } from '../../context/PackContext';
 import type { NamedRecord } from '../../data/gameTexts';
 import type { PackSource } from '../../data/packSource';
 import type { Marker } from '../../data/schema/map';
 import { joinDetails } from '../../utils/joinDetails';
+import { findGameCoordinates } from './coordinates';
+import { findMarkerEncounter, findMarkerItem } from './markers';
+import type { LevelRange } from './spawns';
 
 function findNamedRecord(pack: PackSource, marker: Marker): NamedRecord | undefined {
   const ownRecord = marker.nameKey ? { nameKey: marker.nameKey } : undefined;

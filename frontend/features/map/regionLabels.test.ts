@@ -1,6 +1,6 @@
+import type { Region } from '../../data/schema/map';
 import type { Point } from './coordinates';
 import { createRegionLabels, placeRegionLabels } from './regionLabels';
-import type { Region } from '../../data/schema/map';
 
 /** One map unit is 100 cm, and the world origin is the centre of the map. */
 const WORLD_BOUNDS = { minX: -409_600, maxX: 409_600, minY: -409_600, maxY: 409_600 };

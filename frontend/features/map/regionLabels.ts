@@ -1,9 +1,9 @@
 import { sortBy } from 'es-toolkit';
 
-import { type Camera, getScreenOffset, type Size } from './camera';
-import { getCentimetresPerMapUnit, type Point, projectToMap } from './coordinates';
 import type { GameTexts } from '../../data/gameTexts';
 import type { Region, WorldMap } from '../../data/schema/map';
+import { type Camera, getScreenOffset, type Size } from './camera';
+import { getCentimetresPerMapUnit, type Point, projectToMap } from './coordinates';
 
 /** By region `zoomLevel`: the scales, in world centimetres per point, at which its name shows. */
 const VISIBLE_SCALES = [

@@ -1,5 +1,5 @@
-import { findRouteView } from './routeView';
 import { bundledPack as pack } from '../../data/bundledPack';
+import { findRouteView } from './routeView';
 
 it('opens a species by day when it has daytime spawns', () => {
   expect(findRouteView(pack, { creatureId: 'SheepBall' })).toMatchObject({

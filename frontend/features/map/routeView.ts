@@ -1,10 +1,3 @@
-import {
-  centerOnMarker,
-  createSubjectView,
-  DEFAULT_MAP_VIEW,
-  type MapSubject,
-  type MapView,
-} from './mapView';
 import type { PackSource } from '../../data/packSource';
 import { findRecord } from '../../data/records';
 import { getResourceItemIds } from '../../data/resources';
@@ -12,6 +5,13 @@ import type { Creature } from '../../data/schema/creature';
 import { getSpeciesId } from '../../data/species';
 import type { StackParamList } from '../../types/navigation';
 import { listEncountersOfBoss } from '../catalog/creatureFamily';
+import {
+  centerOnMarker,
+  createSubjectView,
+  DEFAULT_MAP_VIEW,
+  type MapSubject,
+  type MapView,
+} from './mapView';
 
 type MapParams = NonNullable<StackParamList['Map']>;
 

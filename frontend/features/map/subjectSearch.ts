@@ -1,10 +1,10 @@
-import type { MapSubject } from './mapView';
 import type { GameTexts, NamedRecord } from '../../data/gameTexts';
 import { searchByName } from '../../data/nameSearch';
 import type { PackSource } from '../../data/packSource';
 import { getResourceItemIds } from '../../data/resources';
 import { getAllSpecies } from '../../data/species';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
+import type { MapSubject } from './mapView';
 
 type NamedSubject = MapSubject & NamedRecord;
 

@@ -1,6 +1,6 @@
+import { bundledPack } from '../../data/bundledPack';
 import { getCompletionPercentage, getOverallCompletion } from './completion';
 import { applyCatchCounts, applyDoneFlags, EMPTY_PROGRESS } from './progress';
-import { bundledPack } from '../../data/bundledPack';
 
 function countDoneAfterCatching(creatureId: string, count = 1) {
   return getOverallCompletion(bundledPack, applyCatchCounts(EMPTY_PROGRESS, [[creatureId, count]]))

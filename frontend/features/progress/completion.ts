@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
 
-import { type Progress, PROGRESS_KINDS, type ProgressKind } from './progress';
 import type { PackSource } from '../../data/packSource';
 import { getAllSpecies } from '../../data/species';
+import { type Progress, PROGRESS_KINDS, type ProgressKind } from './progress';
 
 export type TrackedRecord = { id: string; nameKey: string };
 export type Completion = { doneCount: number; totalCount: number };

@@ -1,3 +1,4 @@
+import { createPersistedStore } from '../../storage/persistedStore';
 import {
   applyCatchCounts,
   applyDoneFlags,
@@ -6,7 +7,6 @@ import {
   type ProgressKind,
   progressSchema,
 } from './progress';
-import { createPersistedStore } from '../../storage/persistedStore';
 
 export const useProgressStore = createPersistedStore({
   name: 'progress',

@@ -1,5 +1,3 @@
-import { getEntitlement } from './entitlementStore';
-import { buyProduct, restorePurchases, syncEntitlement } from './purchaseFlow';
 import {
   createFakeBackend,
   createRefusal,
@@ -9,6 +7,8 @@ import {
 import { createFakeBilling } from '../../test/fakeBilling';
 import { createFakeServices } from '../../test/fakeServices';
 import { useSessionStore } from '../account/sessionStore';
+import { getEntitlement } from './entitlementStore';
+import { buyProduct, restorePurchases, syncEntitlement } from './purchaseFlow';
 
 const PRO = 'hatchlore.pro';
 const TIP = 'hatchlore.tip.small';

@@ -1,3 +1,7 @@
+import { hasErrorCode } from '../../api/BackendError';
+import { PRO_PRODUCT_ID, type ProductId, type StorePurchase } from '../../services/billing';
+import type { Services } from '../../services/services';
+import { sendAuthorized, type Session } from '../account/sessionStore';
 import {
   applyAccountEntitlement,
   type Entitlement,
@@ -5,10 +9,6 @@ import {
   grantLocalPro,
   revokeLocalPro,
 } from './entitlementStore';
-import { hasErrorCode } from '../../api/BackendError';
-import { PRO_PRODUCT_ID, type ProductId, type StorePurchase } from '../../services/billing';
-import type { Services } from '../../services/services';
-import { sendAuthorized, type Session } from '../account/sessionStore';
 
 /** `unconfirmed`: the backend neither recorded nor refused the receipt, so it is resent later. */
 type ReceiptOutcome = 'recorded' | 'unconfirmed' | 'refused' | 'otherAccount';

@@ -1,7 +1,7 @@
-import { listKnownIndividuals, searchIndividuals } from './rosterSearch';
 import { bundledPack } from '../../data/bundledPack';
 import { createGameTexts } from '../../data/gameTexts';
 import { createIndividual } from '../../test/breedingFixtures';
+import { listKnownIndividuals, searchIndividuals } from './rosterSearch';
 
 const texts = createGameTexts(bundledPack, 'en');
 const anubis = createIndividual('Anubis', 'male');

@@ -1,9 +1,9 @@
-import type { Individual } from './individual';
 import type { GameTexts } from '../../data/gameTexts';
 import { searchByName } from '../../data/nameSearch';
 import type { PackSource } from '../../data/packSource';
 import { getAllSpecies } from '../../data/species';
 import { searchCreatures } from '../catalog/creatureSearch';
+import type { Individual } from './individual';
 
 /** Returns the individuals in Index order, without those whose species `pack` lacks. */
 export function listKnownIndividuals(

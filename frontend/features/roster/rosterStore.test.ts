@@ -1,6 +1,6 @@
-import { saveIndividual, useRosterStore } from './rosterStore';
 import { createIndividual, createRandomSource, generateRoster } from '../../test/breedingFixtures';
 import { setCatchCount, useProgressStore } from '../progress/progressStore';
+import { saveIndividual, useRosterStore } from './rosterStore';
 
 const anubis = createIndividual('Anubis', 'male');
 

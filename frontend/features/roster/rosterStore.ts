@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { type Individual, individualSchema, MAX_ROSTER_SIZE } from './individual';
 import { createPersistedStore } from '../../storage/persistedStore';
 import { setCatchCount, useProgressStore } from '../progress/progressStore';
+import { type Individual, individualSchema, MAX_ROSTER_SIZE } from './individual';
 
 export const useRosterStore = createPersistedStore({
   name: 'roster',

@@ -1,6 +1,5 @@
 // Walks every item, structure and technology through the lookups and labels of its detail screen.
 // A lookup throws on a broken link.
-import { SEARCH_KINDS, type SearchKind, searchPack } from './globalSearch';
 import { ITEM_STAT_NAMES } from '../../constants/game';
 import { bundledPack as pack } from '../../data/bundledPack';
 import { createGameTexts, type NamedRecord } from '../../data/gameTexts';
@@ -18,6 +17,7 @@ import {
 import { getRewardSummary, getTechnologySummary } from '../catalog/technologyLabels';
 import { findDropSources, findOffers, findRecipes } from '../items/itemSources';
 import { getMaterialTotals } from '../items/materialTotals';
+import { SEARCH_KINDS, type SearchKind, searchPack } from './globalSearch';
 
 /** A text key, an id, an enum member, a template argument, a missing value or an empty label. */
 const RAW_TEXT = /^[a-z]+\.\w|_|::|[{}]|undefined|NaN|^$/;

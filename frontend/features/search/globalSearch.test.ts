@@ -1,7 +1,7 @@
-import { preloadSearchIndex, SEARCH_KINDS, searchPack } from './globalSearch';
 import type { Language } from '../../constants/languages';
 import { bundledPack } from '../../data/bundledPack';
 import { createGameTexts } from '../../data/gameTexts';
+import { preloadSearchIndex, SEARCH_KINDS, searchPack } from './globalSearch';
 
 function searchNames(query: string, language: Language = 'en') {
   const texts = createGameTexts(bundledPack, language);

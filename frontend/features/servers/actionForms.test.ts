@@ -1,5 +1,5 @@
-import { createBroadcastSchema, createShutdownSchema, createUnbanSchema } from './actionForms';
 import { createI18n } from '../../locales/i18n';
+import { createBroadcastSchema, createShutdownSchema, createUnbanSchema } from './actionForms';
 
 const { t } = createI18n('en');
 

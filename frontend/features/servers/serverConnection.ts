@@ -1,10 +1,10 @@
-import type { Server } from './server';
-import { formatOrigin } from './serverAddress';
-import { readPassword } from './serverPasswords';
 import { createGameServerClient, type GameServerClient } from '../../api/gameServerClient';
 import { GameServerError, type GameServerFailure } from '../../api/gameServerError';
 import type { Player, ServerInfo, ServerMetrics } from '../../api/gameServerSchemas';
 import type { SecureStorage } from '../../services/secureStorage';
+import type { Server } from './server';
+import { formatOrigin } from './serverAddress';
+import { readPassword } from './serverPasswords';
 
 export type ConsoleFailure = GameServerFailure | 'missingPassword';
 export type ServerStatus = { info: ServerInfo; metrics: ServerMetrics; players: Player[] };

@@ -1,5 +1,5 @@
-import { createServerFormSchema, type ServerFormValues } from './serverForm';
 import { createI18n } from '../../locales/i18n';
+import { createServerFormSchema, type ServerFormValues } from './serverForm';
 
 const { t } = createI18n('en');
 const VALID_VALUES = { name: 'Home', host: 'nas', port: '8212', useTls: false, password: 'secret' };

@@ -1,5 +1,5 @@
-import { formatUptime, getPlayerName } from './serverLabels';
 import { createI18n } from '../../locales/i18n';
+import { formatUptime, getPlayerName } from './serverLabels';
 
 const { t } = createI18n('en');
 

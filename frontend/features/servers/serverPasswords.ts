@@ -1,10 +1,10 @@
 import { differenceBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Server } from './server';
-import { formatOrigin } from './serverAddress';
 import type { SecureStorage } from '../../services/secureStorage';
 import { parseJson } from '../../utils/parseJson';
+import type { Server } from './server';
+import { formatOrigin } from './serverAddress';
 
 // A progress import can give a record another address while keeping its `passwordRef`. Each
 // password is therefore stored with the origin that it was entered for, where no import can write.

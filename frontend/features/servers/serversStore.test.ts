@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createFakeSecureStorage } from '../../test/fakeServices';
 import { serverSchema } from './server';
 import { readPassword } from './serverPasswords';
 import { addBanRecord, deleteServer, findServer, saveServer } from './serversStore';
-import { createFakeSecureStorage } from '../../test/fakeServices';
 
 const DRAFT = {
   name: 'Home',

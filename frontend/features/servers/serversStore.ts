@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import type { SecureStorage } from '../../services/secureStorage';
+import { createPersistedStore } from '../../storage/persistedStore';
 import { type BannedPlayer, PASSWORD_REF_PREFIX, type Server, serverSchema } from './server';
 import type { ServerDraft } from './serverForm';
 import { deleteUnusedPasswords, writePassword } from './serverPasswords';
-import type { SecureStorage } from '../../services/secureStorage';
-import { createPersistedStore } from '../../storage/persistedStore';
 
 const MAX_RECORDED_BAN_COUNT = 50;
 

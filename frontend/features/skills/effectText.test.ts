@@ -1,6 +1,6 @@
-import { describeActivation, describeEffect, summarizeEffects } from './effectText';
 import type { Effect } from '../../data/schema/skill';
 import { createWordingContext } from '../../test/wordingContext';
+import { describeActivation, describeEffect, summarizeEffects } from './effectText';
 
 const context = createWordingContext();
 

@@ -1,12 +1,12 @@
 import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
-import { type EffectLink, listEffectLinks } from './effectLinks';
-import { formatEffectValue, isHarmfulValue } from './effectValues';
-import { getEffectWording } from './effectWordings';
 import type { ActivePack } from '../../context/PackContext';
 import type { Effect } from '../../data/schema/skill';
 import { joinDetails } from '../../utils/joinDetails';
+import { type EffectLink, listEffectLinks } from './effectLinks';
+import { formatEffectValue, isHarmfulValue } from './effectValues';
+import { getEffectWording } from './effectWordings';
 
 export type WordingContext = ActivePack & { t: TFunction };
 

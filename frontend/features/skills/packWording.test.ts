@@ -1,13 +1,13 @@
 import { range, uniq } from 'es-toolkit';
 
-import { describeActivation, summarizeEffects } from './effectText';
-import { getEffectsAtRank } from './partnerRanks';
-import { findPartnerSpecies } from './skillHolders';
-import { summarizeSkill } from './skillSummary';
 import { bundledPack } from '../../data/bundledPack';
 import { findRecord, getRecord } from '../../data/records';
 import { type Effect, PARTNER_RANK_COUNT } from '../../data/schema/skill';
 import { createWordingContext } from '../../test/wordingContext';
+import { describeActivation, summarizeEffects } from './effectText';
+import { getEffectsAtRank } from './partnerRanks';
+import { findPartnerSpecies } from './skillHolders';
+import { summarizeSkill } from './skillSummary';
 
 const FALLBACK_LABEL = /Special effect|Conditions apply/;
 /** An identifier, a text key, or a template argument that is unresolved or empty. */

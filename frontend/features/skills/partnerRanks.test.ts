@@ -1,5 +1,5 @@
-import { dependsOnRank, getValueAtRank } from './partnerRanks';
 import type { PartnerSkill } from '../../data/schema/skill';
+import { dependsOnRank, getValueAtRank } from './partnerRanks';
 
 function createSkill(fields: Partial<PartnerSkill>): PartnerSkill {
   return { id: 'Skill', nameKey: 'skill.Skill', kind: 'partner', effects: [], ...fields };

@@ -1,5 +1,5 @@
-import { getEffectWording } from './effectWordings';
 import type { Effect, PartnerSkill } from '../../data/schema/skill';
+import { getEffectWording } from './effectWordings';
 
 /** `rank` counts from 0. A list with fewer values than ranks keeps its last value. */
 export function getValueAtRank(values: readonly number[], rank: number): number {

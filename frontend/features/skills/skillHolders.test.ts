@@ -1,6 +1,6 @@
-import { listSkillHolders } from './skillHolders';
 import type { Creature } from '../../data/schema/creature';
 import { createCreature, createPack } from '../../test/packFixtures';
+import { listSkillHolders } from './skillHolders';
 
 function listHolderIds(creatures: Creature[]) {
   return listSkillHolders(createPack({ creatures }), 'Skill').map(({ creature }) => creature.id);

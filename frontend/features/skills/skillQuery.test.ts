@@ -1,5 +1,5 @@
-import { EMPTY_SKILL_QUERY, getSkillIndex, querySkills, type SkillQuery } from './skillQuery';
 import { createWordingContext } from '../../test/wordingContext';
+import { EMPTY_SKILL_QUERY, getSkillIndex, querySkills, type SkillQuery } from './skillQuery';
 
 const context = createWordingContext();
 const skillIndex = getSkillIndex(context);

@@ -1,13 +1,13 @@
 import { compact, sortBy } from 'es-toolkit';
 
-import { getEffectLabel, type WordingContext } from './effectText';
-import { findPartnerSpecies } from './skillHolders';
 import { type ElementType, SKILL_KINDS, type SkillKind } from '../../constants/game';
 import { type GameTexts, getElementNameKey } from '../../data/gameTexts';
 import { sortByName } from '../../data/nameOrder';
 import { searchByName } from '../../data/nameSearch';
 import type { Effect, Skill } from '../../data/schema/skill';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import { getEffectLabel, type WordingContext } from './effectText';
+import { findPartnerSpecies } from './skillHolders';
 
 export type SkillQuery = {
   text: string;

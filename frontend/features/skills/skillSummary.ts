@@ -1,8 +1,8 @@
+import type { ActiveSkill, Effect, Skill } from '../../data/schema/skill';
+import { joinDetails } from '../../utils/joinDetails';
 import { getEffectLabel, summarizeEffects, type WordingContext } from './effectText';
 import { getEffectWording } from './effectWordings';
 import { getEffectsAtRank } from './partnerRanks';
-import type { ActiveSkill, Effect, Skill } from '../../data/schema/skill';
-import { joinDetails } from '../../utils/joinDetails';
 
 function summarizeActiveSkill(context: WordingContext, skill: ActiveSkill): string {
   const { t } = context;

@@ -1,6 +1,6 @@
-import { findRemainingTechnologies, sumCosts } from './technologyPoints';
 import { bundledPack } from '../../data/bundledPack';
 import { getRecord } from '../../data/records';
+import { findRemainingTechnologies, sumCosts } from './technologyPoints';
 
 // Level 3 for 1 normal point, and level 19 for 2 ancient points.
 const technologies = ['Arrow', 'BreedFarm'].map((id) => getRecord(bundledPack, 'technologies', id));

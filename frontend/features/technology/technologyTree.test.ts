@@ -1,12 +1,12 @@
+import { createGameTexts } from '../../data/gameTexts';
+import type { Technology } from '../../data/schema/technology';
+import { createPack } from '../../test/packFixtures';
 import {
   buildTreeRows,
   EMPTY_TREE_SEARCH,
   findLevelRowIndices,
   type TreeSearch,
 } from './technologyTree';
-import { createGameTexts } from '../../data/gameTexts';
-import type { Technology } from '../../data/schema/technology';
-import { createPack } from '../../test/packFixtures';
 
 function createTechnology(id: string, fields: Partial<Technology>): Technology {
   const rewards = { rewardIds: [], rewardStructureIds: [] };

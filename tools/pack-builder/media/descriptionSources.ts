@@ -1,15 +1,15 @@
 import type { Skill } from '@hatchlore/frontend/data/schema/skill';
 
 import type { BuildContext } from '../buildContext';
+import type { ExportRow } from '../export/ExportRow';
+import { getPartnerDescriptionReference } from '../tables/partnerDescription';
+import { getPartnerSkillId, getSkillSourceRow } from '../tables/skills';
+import { ITEM_DESCRIPTION_TABLE, type TextReference } from '../text/ExportTexts';
 import {
   type ArgumentResolver,
   createPartnerArgumentResolver,
   createPassiveArgumentResolver,
 } from './descriptionArguments';
-import type { ExportRow } from '../export/ExportRow';
-import { getPartnerDescriptionReference } from '../tables/partnerDescription';
-import { getPartnerSkillId, getSkillSourceRow } from '../tables/skills';
-import { ITEM_DESCRIPTION_TABLE, type TextReference } from '../text/ExportTexts';
 
 export type DescriptionSource = {
   /** The first candidate that has an English text is used. */

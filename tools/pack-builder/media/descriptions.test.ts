@@ -1,3 +1,10 @@
+import type { BuildContext } from '../buildContext';
+import { ExportRow } from '../export/ExportRow';
+import { GameExport } from '../export/GameExport';
+import { createDataTableFile, createTextTableFiles } from '../test/tableFiles';
+import { createTemporaryDirectory } from '../test/temporaryFiles';
+import { ExportTexts } from '../text/ExportTexts';
+import { LocaleBuilder } from '../text/LocaleBuilder';
 import { addDescription } from './descriptions';
 import {
   type DescriptionSource,
@@ -6,13 +13,6 @@ import {
   getSpeciesSource,
   getTechnologySource,
 } from './descriptionSources';
-import type { BuildContext } from '../buildContext';
-import { ExportRow } from '../export/ExportRow';
-import { GameExport } from '../export/GameExport';
-import { createDataTableFile, createTextTableFiles } from '../test/tableFiles';
-import { createTemporaryDirectory } from '../test/temporaryFiles';
-import { ExportTexts } from '../text/ExportTexts';
-import { LocaleBuilder } from '../text/LocaleBuilder';
 
 const DATA_TABLE_FILES = {
   ...createDataTableFile('monsters', {

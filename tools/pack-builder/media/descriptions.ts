@@ -1,10 +1,10 @@
 import type { Language } from '@hatchlore/frontend/constants/languages';
 
 import type { BuildContext } from '../buildContext';
-import type { DescriptionSource } from './descriptionSources';
 import { ExportError } from '../export/ExportError';
 import { type ExportTexts, getTextTablePath, type TextReference } from '../text/ExportTexts';
 import { replaceArguments, stripMarkup, unwrapLines } from '../text/markup';
+import type { DescriptionSource } from './descriptionSources';
 
 function renderDescription(
   texts: ExportTexts,

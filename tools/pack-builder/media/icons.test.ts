@@ -1,6 +1,6 @@
-import { buildIcons } from './icons';
 import { GameExport } from '../export/GameExport';
 import { createTemporaryDirectory } from '../test/temporaryFiles';
+import { buildIcons } from './icons';
 
 function createExport(files: Record<string, string>) {
   return new GameExport(createTemporaryDirectory(files));

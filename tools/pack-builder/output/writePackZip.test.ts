@@ -4,9 +4,9 @@ import path from 'node:path';
 import { mapValues } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { createTemporaryDirectory } from '../test/temporaryFiles';
 import type { PackFiles } from './serializePack';
 import { writePackZip } from './writePackZip';
-import { createTemporaryDirectory } from '../test/temporaryFiles';
 
 function createZip(files: PackFiles) {
   const zipPath = path.join(createTemporaryDirectory(), 'build', 'pack.zip');

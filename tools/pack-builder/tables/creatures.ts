@@ -4,6 +4,7 @@ import type { PackTables } from '@hatchlore/frontend/data/schema/pack';
 import { compact, uniq } from 'es-toolkit';
 
 import type { BuildContext } from '../buildContext';
+import type { ExportRow } from '../export/ExportRow';
 import { createDropReader } from './drops';
 import { createLearnsetReader } from './learnsets';
 import {
@@ -15,7 +16,6 @@ import {
 } from './monsterRows';
 import { getPartnerSkillId, getSkillSourceRow } from './skills';
 import { findMinWildLevels } from './wildLevels';
-import type { ExportRow } from '../export/ExportRow';
 
 type BuiltTables = Pick<
   PackTables,

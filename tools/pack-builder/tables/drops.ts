@@ -1,9 +1,9 @@
 import type { Drop } from '@hatchlore/frontend/data/schema/creature';
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { findLegalItemId } from './itemReferences';
 import type { ExportRow } from '../export/ExportRow';
 import type { GameExport } from '../export/GameExport';
+import { findLegalItemId } from './itemReferences';
 
 function readRowDrops(gameExport: GameExport, row: ExportRow): Drop[] {
   const level = row.getNumber('Level');

@@ -1,6 +1,6 @@
+import { ExportRow } from '../export/ExportRow';
 import { readCreatureEffects, readEffects, readStatusEffects } from './effects';
 import { parseEffectType } from './effectTypes';
-import { ExportRow } from '../export/ExportRow';
 
 type Slot = [type: string, value: number, target?: string];
 

@@ -1,7 +1,7 @@
 import type { Effect } from '@hatchlore/frontend/data/schema/skill';
 
-import { parseEffectType } from './effectTypes';
 import type { ExportRow } from '../export/ExportRow';
+import { parseEffectType } from './effectTypes';
 
 const EMPTY_EFFECT_TYPE = 'no';
 

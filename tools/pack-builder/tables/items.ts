@@ -8,12 +8,12 @@ import type { Skill } from '@hatchlore/frontend/data/schema/skill';
 import { compact, sortBy } from 'es-toolkit';
 
 import type { BuildContext } from '../buildContext';
-import { readEffects } from './effects';
-import { isLegalItem } from './itemReferences';
-import { createActiveSkillResolver } from './learnsets';
 import { ExportError } from '../export/ExportError';
 import type { ExportRow } from '../export/ExportRow';
 import { getItemNameReference } from '../text/ExportTexts';
+import { readEffects } from './effects';
+import { isLegalItem } from './itemReferences';
+import { createActiveSkillResolver } from './learnsets';
 
 const CATEGORY_BY_TYPE: Record<string, ItemCategory> = {
   Weapon: 'weapon',

@@ -2,13 +2,13 @@ import { MAP_IDS, type MapId } from '@hatchlore/frontend/constants/game';
 import type { WorldMap } from '@hatchlore/frontend/data/schema/map';
 
 import type { BuildContext } from '../buildContext';
-import { listMarkerPositions } from './markers';
-import { buildSpawners, type MapExtent } from './spawners';
 import { ExportError } from '../export/ExportError';
 import type { GameExport } from '../export/GameExport';
 import { buildTerrain } from '../terrain/buildTerrain';
 import { decodeElevation } from '../terrain/elevation';
 import { buildSpawnAreas } from '../terrain/spawnAreas';
+import { listMarkerPositions } from './markers';
+import { buildSpawners, type MapExtent } from './spawners';
 
 function readMapExtent(gameExport: GameExport, id: MapId): MapExtent {
   const table = gameExport.getTable('worldMaps');

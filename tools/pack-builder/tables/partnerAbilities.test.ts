@@ -1,7 +1,7 @@
+import { ExportRow } from '../export/ExportRow';
 import { applyMainValue, readActionEffects } from './partnerActions';
 import { readTraitEffects } from './partnerDescription';
 import { mergeRanks } from './partnerPassives';
-import { ExportRow } from '../export/ExportRow';
 
 function createAction(columns: Record<string, unknown>) {
   return new ExportRow('Fox', 'fixture', columns);

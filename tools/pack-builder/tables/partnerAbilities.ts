@@ -5,12 +5,12 @@ import type {
 } from '@hatchlore/frontend/data/schema/skill';
 
 import type { BuildContext } from '../buildContext';
+import type { ExportRow } from '../export/ExportRow';
 import { createActiveSkillResolver } from './learnsets';
 import { applyMainValue, readActionEffects, readActionTimes } from './partnerActions';
 import { readDescriptionMarkup, readRanchEffects, readTraitEffects } from './partnerDescription';
 import { readPassiveEffects, readScriptedEffects } from './partnerPassives';
 import { readRowKeys, resolveItemIds } from './partnerRestrictions';
-import type { ExportRow } from '../export/ExportRow';
 
 type PartnerAbilities = Pick<
   PartnerSkill,

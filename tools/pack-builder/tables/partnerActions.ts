@@ -2,9 +2,9 @@ import { getElementNameKey } from '@hatchlore/frontend/data/gameTexts';
 import type { PartnerSkill, RankedEffect } from '@hatchlore/frontend/data/schema/skill';
 import { z } from 'zod';
 
-import { findDescribedElement } from './partnerDescription';
 import type { ExportRow } from '../export/ExportRow';
 import type { GameExport } from '../export/GameExport';
+import { findDescribedElement } from './partnerDescription';
 
 type ActionEffect = Pick<RankedEffect, 'type'> & Partial<RankedEffect>;
 

@@ -5,10 +5,10 @@ import { FALLBACK_LANGUAGE } from '@hatchlore/frontend/constants/languages';
 import type { RankedEffect } from '@hatchlore/frontend/data/schema/skill';
 
 import type { BuildContext } from '../buildContext';
-import { getMonsterTextReference } from './monsterRows';
-import { resolveItemIds } from './partnerRestrictions';
 import type { ExportRow } from '../export/ExportRow';
 import { type ExportTexts, getTextTablePath, type TextReference } from '../text/ExportTexts';
+import { getMonsterTextReference } from './monsterRows';
+import { resolveItemIds } from './partnerRestrictions';
 
 type Trait = { pattern: RegExp; effect: Omit<RankedEffect, 'target'> };
 

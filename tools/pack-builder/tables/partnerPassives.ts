@@ -2,9 +2,9 @@ import type { Effect, RankedEffect } from '@hatchlore/frontend/data/schema/skill
 import { isEqual, omit, uniqWith } from 'es-toolkit';
 
 import type { BuildContext } from '../buildContext';
+import type { ExportRow } from '../export/ExportRow';
 import { readCreatureEffects, readEffects } from './effects';
 import { applyRestrictions, readRowKeys } from './partnerRestrictions';
-import type { ExportRow } from '../export/ExportRow';
 
 /** By species id: scripted passives that the game gives to someone other than their owner. */
 const SCRIPTED_OVERRIDES: Record<string, Partial<Effect>> = {

@@ -4,9 +4,9 @@ import type { Effect } from '@hatchlore/frontend/data/schema/skill';
 import { compact } from 'es-toolkit';
 
 import type { BuildContext } from '../buildContext';
-import { isLegalItem } from './itemReferences';
 import type { ExportRow } from '../export/ExportRow';
 import type { ExportTable } from '../export/ExportTable';
+import { isLegalItem } from './itemReferences';
 
 type Restriction = Partial<Effect>;
 

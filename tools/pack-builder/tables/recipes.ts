@@ -2,9 +2,9 @@ import type { Recipe } from '@hatchlore/frontend/data/schema/item';
 import { sortBy } from 'es-toolkit';
 
 import type { BuildContext } from '../buildContext';
-import { findLegalItemId, isLegalItem, readIngredients } from './itemReferences';
 import type { ExportRow } from '../export/ExportRow';
 import type { GameExport } from '../export/GameExport';
+import { findLegalItemId, isLegalItem, readIngredients } from './itemReferences';
 
 type Workbench = { id: string; typesA: string[]; typesB: string[]; maxRank: number };
 

@@ -2,9 +2,9 @@ import type { Marker, Shop } from '@hatchlore/frontend/data/schema/map';
 import { compact, uniq } from 'es-toolkit';
 
 import type { BuildContext } from '../buildContext';
+import type { ExportRow } from '../export/ExportRow';
 import { isLegalItem } from './itemReferences';
 import { findSpeciesRow } from './monsterRows';
-import type { ExportRow } from '../export/ExportRow';
 
 const DEFAULT_CURRENCY_ITEM_ID = 'Money';
 

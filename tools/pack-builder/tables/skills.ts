@@ -9,13 +9,13 @@ import type {
 import { round } from 'es-toolkit';
 
 import type { BuildContext } from '../buildContext';
+import type { ExportRow } from '../export/ExportRow';
+import type { GameExport } from '../export/GameExport';
+import { getActiveSkillNameReference } from '../text/ExportTexts';
 import { readCreatureEffects, readStatusEffects } from './effects';
 import { addStatusNames } from './effectTypes';
 import { getMonsterTextReference } from './monsterRows';
 import { createPartnerAbilityReader } from './partnerAbilities';
-import type { ExportRow } from '../export/ExportRow';
-import type { GameExport } from '../export/GameExport';
-import { getActiveSkillNameReference } from '../text/ExportTexts';
 
 const SKILL_NAME_TABLE = 'DT_SkillNameText_Common';
 const CENTIMETERS_PER_METER = 100;

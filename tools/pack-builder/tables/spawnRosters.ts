@@ -2,10 +2,10 @@ import type { Spawner } from '@hatchlore/frontend/data/schema/map';
 import { groupBy, uniq } from 'es-toolkit';
 
 import type { BuildContext } from '../buildContext';
-import { findSpeciesRow } from './monsterRows';
 import type { ExportRow } from '../export/ExportRow';
 import type { ExportTable } from '../export/ExportTable';
 import type { GameExport } from '../export/GameExport';
+import { findSpeciesRow } from './monsterRows';
 
 type Roster = Spawner['creatures'];
 

@@ -1,8 +1,8 @@
 import type { Structure } from '@hatchlore/frontend/data/schema/technology';
 
 import type { BuildContext } from '../buildContext';
-import { findLegalItemId, readIngredients } from './itemReferences';
 import { getStructureNameReference } from '../text/ExportTexts';
+import { findLegalItemId, readIngredients } from './itemReferences';
 
 /** Builds the structures. A build object without an English name is unreleased. */
 export function buildStructures({ gameExport, texts, locales }: BuildContext): Structure[] {

@@ -9,6 +9,7 @@ import {
 import { projectSpawnPositions, projectToMap } from '@hatchlore/frontend/features/map/coordinates';
 import { groupBy } from 'es-toolkit';
 
+import type { MarkerPosition } from '../tables/markers';
 import {
   type BiomeDensity,
   computeDominance,
@@ -18,7 +19,6 @@ import {
 import { Grid } from './Grid';
 import { type Landmarks, SEA_LEVEL, shapePalpagosHeights, shapeTreeHeights } from './landHeights';
 import { formatPath, type Polygon, tracePolygons } from './outlines';
-import type { MarkerPosition } from '../tables/markers';
 
 // Heights are in centimetres, and distances in map units.
 const BEACH_HEIGHT = -1920;

@@ -1,7 +1,7 @@
 import { PNG } from 'pngjs';
 
-import { Grid } from './Grid';
 import { ExportError } from '../export/ExportError';
+import { Grid } from './Grid';
 
 const MAX_GRID_SIZE = 1024;
 const BYTES_PER_PIXEL = 4;

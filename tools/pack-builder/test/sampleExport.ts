@@ -2,6 +2,7 @@
 import { ELEMENTS, WORK_TYPES } from '@hatchlore/frontend/constants/game';
 import { PNG } from 'pngjs';
 
+import { GAME_SETTINGS_PATH } from '../tables/rules';
 import {
   createComboRow,
   createItemRow,
@@ -11,7 +12,6 @@ import {
   createWorldMapRow,
 } from './exportRows';
 import { createDataTableFile, createTextTableFiles } from './tableFiles';
-import { GAME_SETTINGS_PATH } from '../tables/rules';
 
 const EMPTY_TABLE_NAMES = [
   'activeSkills',

@@ -1,7 +1,7 @@
-import { ExportTexts } from './ExportTexts';
 import { GameExport } from '../export/GameExport';
 import { createDataTableFile, createTextTableFiles } from '../test/tableFiles';
 import { createTemporaryDirectory } from '../test/temporaryFiles';
+import { ExportTexts } from './ExportTexts';
 
 const REFERENCE = { table: 'DT_UI_Common_Text_Common', key: 'LABEL' };
 

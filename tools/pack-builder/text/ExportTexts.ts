@@ -1,5 +1,8 @@
 import { FALLBACK_LANGUAGE, type Language } from '@hatchlore/frontend/constants/languages';
 
+import { ExportError } from '../export/ExportError';
+import type { ExportRow } from '../export/ExportRow';
+import type { GameExport } from '../export/GameExport';
 import {
   isPlaceholder,
   type ReferenceTag,
@@ -7,9 +10,6 @@ import {
   stripMarkup,
   unwrapLines,
 } from './markup';
-import { ExportError } from '../export/ExportError';
-import type { ExportRow } from '../export/ExportRow';
-import type { GameExport } from '../export/GameExport';
 
 /** A row of a text table, such as `{ table: 'DT_PalNameText_Common', key: 'PAL_NAME_Alpaca' }`. */
 export type TextReference = { table: string; key: string };

@@ -5,8 +5,8 @@ import {
 } from '@hatchlore/frontend/constants/languages';
 import type { TextTable } from '@hatchlore/frontend/data/schema/pack';
 
-import type { ExportTexts, TextReference } from './ExportTexts';
 import { ExportError } from '../export/ExportError';
+import type { ExportTexts, TextReference } from './ExportTexts';
 
 type TextResolver = (language: Language) => string | undefined;
 

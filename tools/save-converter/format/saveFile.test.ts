@@ -3,12 +3,12 @@ import path from 'node:path';
 
 import fc from 'fast-check';
 
-import { SaveFormatError } from './SaveFormatError';
 import { encodeLevel } from '../test/encodeLevel';
 import { compressSave, encodeGvas, encodeStruct, joinBytes } from '../test/encodeSave';
 import { registerTemporaryDirectory } from '../test/temporaryDirectory';
 import { TWO_GUILD_WORLD } from '../test/writeWorld';
 import { readLevelFile } from '../world/levelFile';
+import { SaveFormatError } from './SaveFormatError';
 
 const RAW_BYTES = encodeLevel(TWO_GUILD_WORLD);
 const FILE_BYTES = compressSave(RAW_BYTES, 'PlZ2');

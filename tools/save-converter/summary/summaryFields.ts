@@ -6,6 +6,9 @@ import type {
 import { MAX_IV, MAX_PASSIVE_COUNT } from '@hatchlore/frontend/features/roster/individual';
 import { clamp, compact, mapValues } from 'es-toolkit';
 
+import type { Character } from '../world/character';
+import type { Base } from '../world/levelFile';
+import type { PlayerData } from '../world/playerFile';
 import { getBaseName } from './names';
 import {
   findBossKey,
@@ -14,9 +17,6 @@ import {
   findTechnologyId,
   resolvePackIds,
 } from './packIds';
-import type { Character } from '../world/character';
-import type { Base } from '../world/levelFile';
-import type { PlayerData } from '../world/playerFile';
 
 const TOWER_KEY_PREFIX = 'BOSS_BATTLE_NAME_';
 const DIFFICULTY_SUFFIX = /_(Normal|Hard)$/i;

@@ -1,8 +1,8 @@
-import { type Character, readCharacter, readCharacterLevel } from './character';
 import { type BinaryReader, GUID_BYTE_COUNT } from '../format/BinaryReader';
 import { PropertyList } from '../format/PropertyList';
 import { readSaveFile } from '../format/saveFile';
 import { SaveFormatError } from '../format/SaveFormatError';
+import { type Character, readCharacter, readCharacterLevel } from './character';
 
 /** The state (1), transform (80) and radius (4) between a base's name and its guild. */
 const BASE_PLACEMENT_BYTE_COUNT = 85;

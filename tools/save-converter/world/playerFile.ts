@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit';
 
-import { type Character, EMPTY_CHARACTER_ID, readCharacter, readCharacterId } from './character';
 import type { ValueReader } from '../format/BinaryReader';
 import type { PropertyList } from '../format/PropertyList';
 import { readSaveFile } from '../format/saveFile';
+import { type Character, EMPTY_CHARACTER_ID, readCharacter, readCharacterId } from './character';
 
 /** Ids and keys are as stored, before any lookup in the data pack. */
 export type PlayerData = {

@@ -1,10 +1,10 @@
 import { renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { locateWorld } from './worldDirectory';
 import { convertWorld } from '../convertWorld';
 import { registerTemporaryDirectory } from '../test/temporaryDirectory';
 import { TWO_GUILD_WORLD, writeWorld } from '../test/writeWorld';
+import { locateWorld } from './worldDirectory';
 
 const worldPath = path.join(registerTemporaryDirectory(), 'My world');
 const levelPath = path.join(worldPath, 'Level.sav');

@@ -4,8 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import ResendButton from './ResendButton';
-import SignInErrorNotice from './SignInErrorNotice';
 import { hasErrorCode } from '../../../api/BackendError';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -15,6 +13,8 @@ import { TEXT_VARIANTS } from '../../../constants/theme';
 import { NUNITO } from '../../../constants/typefaces';
 import { useServices } from '../../../context/ServicesContext';
 import { requestCode, returnToEmailStep, signIn } from '../signInStore';
+import ResendButton from './ResendButton';
+import SignInErrorNotice from './SignInErrorNotice';
 
 const CODE_LENGTH = 6;
 

@@ -5,12 +5,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import SignInErrorNotice from './SignInErrorNotice';
 import { hasErrorCode } from '../../../api/BackendError';
 import Button from '../../../components/Button';
 import FormTextField from '../../../components/FormTextField';
 import { useServices } from '../../../context/ServicesContext';
 import { requestCode } from '../signInStore';
+import SignInErrorNotice from './SignInErrorNotice';
 
 type Props = {
   initialEmail: string;

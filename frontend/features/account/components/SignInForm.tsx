@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import CodeStep from './CodeStep';
-import EmailStep from './EmailStep';
 import IconHeader from '../../../components/IconHeader';
 import Notice from '../../../components/Notice';
 import { SPACING } from '../../../constants/theme';
 import { useSessionStore } from '../sessionStore';
 import { useSignInStore } from '../signInStore';
+import CodeStep from './CodeStep';
+import EmailStep from './EmailStep';
 
 type Props = {
   /** The heading of the email step. */

@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import PromotionBanner from './PromotionBanner';
 import { createFakeBackend, failWithoutReply, TEST_SESSION } from '../../../test/fakeBackend';
 import { createFakeBilling } from '../../../test/fakeBilling';
 import { renderApp } from '../../../test/renderApp';
 import { renderSignedInApp } from '../../../test/signInHelpers';
 import { useEntitlementStore } from '../../purchases/entitlementStore';
+import PromotionBanner from './PromotionBanner';
 
 const AD_TEXT = 'Ad placeholder';
 const PRO_ENTITLEMENT = { pro: true, tipsTotal: 0, userId: TEST_SESSION.userId };

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import BackupPreviewSheet from './BackupPreviewSheet';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -12,6 +11,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { serializeBackup } from '../backupFile';
 import { BACKUP_STORES } from '../backupStores';
 import { useBackupImport } from '../hooks/useBackupImport';
+import BackupPreviewSheet from './BackupPreviewSheet';
 
 export default function BackupCard() {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import NameSheet from './NameSheet';
 import Badge from '../../../components/Badge';
 import DetailHero, { HERO_PORTRAIT_SIZE } from '../../../components/DetailHero';
 import IconButton from '../../../components/IconButton';
@@ -14,6 +13,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Base, World } from '../basesState';
 import { deleteBase, renameBase } from '../basesStore';
 import type { BaseAnalysis } from '../workCoverage';
+import NameSheet from './NameSheet';
 
 type Props = {
   world: World;

@@ -2,9 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import BaseRow from './BaseRow';
-import WorldCard from './WorldCard';
-import WorldSelector from './WorldSelector';
 import Chip from '../../../components/Chip';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
@@ -17,6 +14,9 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { type Base, listBases, type World } from '../basesState';
 import { moveBase, useBasesStore } from '../basesStore';
 import { listWorkerGroups } from '../workCoverage';
+import BaseRow from './BaseRow';
+import WorldCard from './WorldCard';
+import WorldSelector from './WorldSelector';
 
 type Props = {
   world: World;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import WorkerPortraits from './WorkerPortraits';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import ListRow, { type ListRowProps } from '../../../components/ListRow';
@@ -12,6 +11,7 @@ import { SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { analyzeBase, listBaseWarnings, type WorkerGroup } from '../workCoverage';
+import WorkerPortraits from './WorkerPortraits';
 
 type Props = Pick<ListRowProps, 'onPress' | 'controls'> & {
   name: string;

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import ImportOverview from './ImportOverview';
-import ImportPreviewRow from './ImportPreviewRow';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import VirtualList from '../../../components/VirtualList';
@@ -12,6 +10,8 @@ import { MAX_ROSTER_SIZE } from '../../roster/individual';
 import { useSaveImport } from '../hooks/useSaveImport';
 import { listPreviewRows } from '../import/previewRows';
 import type { SaveSummary } from '../saveSummary';
+import ImportOverview from './ImportOverview';
+import ImportPreviewRow from './ImportPreviewRow';
 
 type Props = {
   fileName: string;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import BaseRow from './BaseRow';
 import Badge from '../../../components/Badge';
 import SectionHeader from '../../../components/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import type { PreviewRow } from '../import/previewRows';
+import BaseRow from './BaseRow';
 
 type Props = {
   row: PreviewRow;

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import WorkLevels from './WorkLevels';
 import Stepper from '../../../components/Stepper';
 import { BORDER_WIDTH, SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
@@ -8,6 +7,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import type { WorkerGroup } from '../workCoverage';
+import WorkLevels from './WorkLevels';
 
 type Props = {
   group: WorkerGroup;

@@ -2,7 +2,6 @@ import { partition } from 'es-toolkit';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import WorkLevels from './WorkLevels';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
@@ -16,6 +15,7 @@ import CreatureRow from '../../catalog/components/CreatureRow';
 import type { Base } from '../basesState';
 import { useWorkerAssignment } from '../hooks/useWorkerAssignment';
 import { suggestWorkers } from '../workCoverage';
+import WorkLevels from './WorkLevels';
 
 type Props = {
   base: Base;

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import WorkerRow from './WorkerRow';
-import WorkLevels from './WorkLevels';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -15,6 +13,8 @@ import type { Base } from '../basesState';
 import { unassignCreature } from '../basesStore';
 import { useWorkerAssignment } from '../hooks/useWorkerAssignment';
 import { countWorkers, type WorkerGroup } from '../workCoverage';
+import WorkerRow from './WorkerRow';
+import WorkLevels from './WorkLevels';
 
 type Props = {
   base: Base;

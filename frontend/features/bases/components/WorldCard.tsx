@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import NameSheet from './NameSheet';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
@@ -15,6 +14,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRosterStore } from '../../roster/rosterStore';
 import type { Base, World } from '../basesState';
 import { createBase, deleteWorld, renameWorld } from '../basesStore';
+import NameSheet from './NameSheet';
 
 type Props = {
   world: World;

@@ -1,4 +1,3 @@
-import type { ImportPlan, ImportTarget, WorldImport } from './importPlan';
 import { applyCatchCounts, applyDoneFlags, type Progress } from '../../progress/progress';
 import type { Individual } from '../../roster/individual';
 import {
@@ -8,6 +7,7 @@ import {
   removeBases,
   type World,
 } from '../basesState';
+import type { ImportPlan, ImportTarget, WorldImport } from './importPlan';
 
 type WorldRecords = {
   world: World;

@@ -1,11 +1,11 @@
 import { sumBy, uniq } from 'es-toolkit';
 
-import type { ResolvedSummary, ResolvedWorld } from './resolveSummary';
 import type { Creature } from '../../../data/schema/creature';
 import { mergeMaxCounts } from '../../../utils/counts';
 import type { Progress } from '../../progress/progress';
 import type { Individual } from '../../roster/individual';
 import type { BasesState, World, WorldSource } from '../basesState';
+import type { ResolvedSummary, ResolvedWorld } from './resolveSummary';
 
 /** The user data that a save import reads and replaces. */
 export type ImportTarget = {

@@ -1,6 +1,5 @@
 import { compact, uniq } from 'es-toolkit';
 
-import { createIdResolver, type IdResolver } from './idResolver';
 import type { PackSource } from '../../../data/packSource';
 import type { Creature } from '../../../data/schema/creature';
 import { countOccurrences, mergeMaxCounts } from '../../../utils/counts';
@@ -8,6 +7,7 @@ import { type Individual, MAX_PASSIVE_COUNT } from '../../roster/individual';
 import { MAX_NAME_LENGTH, type WorldSource } from '../basesState';
 import type { SaveSummary, SummaryIndividual, SummaryWorld } from '../saveSummary';
 import type { WorkerGroup } from '../workCoverage';
+import { createIdResolver, type IdResolver } from './idResolver';
 
 // Truncation, by the game or by sanitizeName, can split a surrogate pair.
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;

@@ -2,9 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { mapValues, sortBy } from 'es-toolkit';
 
-import { applyImportPlan } from './applyImportPlan';
-import { createImportPlan, type ImportTarget } from './importPlan';
-import { resolveSummary } from './resolveSummary';
 import { MAX_STORED_VALUE_BYTES } from '../../../config/limits';
 import { bundledPack } from '../../../data/bundledPack';
 import { getAllSpecies } from '../../../data/species';
@@ -17,6 +14,9 @@ import { EMPTY_PROGRESS } from '../../progress/progress';
 import { type Individual, MAX_ROSTER_SIZE } from '../../roster/individual';
 import { applyWorldName, EMPTY_BASES_STATE } from '../basesState';
 import type { SummaryIndividual, SummaryWorld } from '../saveSummary';
+import { applyImportPlan } from './applyImportPlan';
+import { createImportPlan, type ImportTarget } from './importPlan';
+import { resolveSummary } from './resolveSummary';
 
 const MALE_BOAR: SummaryIndividual = { creatureId: 'Boar', gender: 'male' };
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import MultiplierRow from './MultiplierRow';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
@@ -12,6 +11,7 @@ import type { Creature } from '../../../data/schema/creature';
 import { getSpeciesId } from '../../../data/species';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import { getDamageMultiplier } from '../../catalog/elementMatchups';
+import MultiplierRow from './MultiplierRow';
 
 type Props = {
   bosses: readonly Creature[];

@@ -1,9 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import TeamMemberRow from './TeamMemberRow';
-import TeamPickerSheet from './TeamPickerSheet';
-import TeamSuggestionSheet from './TeamSuggestionSheet';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -17,6 +14,9 @@ import { suggestTeam } from '../counters';
 import { useTeam } from '../hooks/useTeam';
 import { getMatchup, rateTeam } from '../matchup';
 import { MAX_TEAM_SIZE } from '../teamsState';
+import TeamMemberRow from './TeamMemberRow';
+import TeamPickerSheet from './TeamPickerSheet';
+import TeamSuggestionSheet from './TeamSuggestionSheet';
 
 const VERDICT_TONES = { strong: 'success', even: 'muted', weak: 'warning' } as const;
 

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import MultiplierRow from './MultiplierRow';
-import RatingLabel from './RatingLabel';
 import IconButton from '../../../components/IconButton';
 import { BORDER_WIDTH, SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
@@ -10,6 +8,8 @@ import { useTheme } from '../../../context/ThemeContext';
 import type { Creature } from '../../../data/schema/creature';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import type { Matchup } from '../matchup';
+import MultiplierRow from './MultiplierRow';
+import RatingLabel from './RatingLabel';
 
 type Props = {
   species: Creature;

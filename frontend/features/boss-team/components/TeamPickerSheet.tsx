@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import RatingLabel from './RatingLabel';
 import AppText from '../../../components/AppText';
 import { useActivePack } from '../../../context/PackContext';
 import type { Creature } from '../../../data/schema/creature';
@@ -12,6 +11,7 @@ import { useProgressStore } from '../../progress/progressStore';
 import { rankCounters } from '../counters';
 import { useTeam } from '../hooks/useTeam';
 import { getMatchup } from '../matchup';
+import RatingLabel from './RatingLabel';
 
 type Props = {
   encounter: Encounter;

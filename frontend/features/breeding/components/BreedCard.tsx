@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import ParentPairRow from './ParentPairRow';
-import RestrictionNotice from './RestrictionNotice';
 import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
 import TextLink from '../../../components/TextLink';
@@ -10,6 +8,8 @@ import type { Creature } from '../../../data/schema/creature';
 import { openBreeding, useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRankedPairs } from '../hooks/useRankedPairs';
 import { getPairKey } from '../parentPairs';
+import ParentPairRow from './ParentPairRow';
+import RestrictionNotice from './RestrictionNotice';
 
 const TOP_PAIR_COUNT = 5;
 

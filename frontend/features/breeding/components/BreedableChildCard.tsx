@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import ParentPairRow from './ParentPairRow';
-import ParentPairSheet from './ParentPairSheet';
 import Card from '../../../components/Card';
 import TextLink from '../../../components/TextLink';
 import { BORDER_WIDTH, SPACING } from '../../../constants/theme';
@@ -13,6 +11,8 @@ import { getRecord } from '../../../data/records';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import { getNumberLabel } from '../../catalog/creatureLabels';
 import type { BreedableChild } from '../parentPairs';
+import ParentPairRow from './ParentPairRow';
+import ParentPairSheet from './ParentPairSheet';
 
 /** A missing species with the first owned pair that produces it, and a link to the others. */
 export default function BreedableChildCard({ childId, pairs }: BreedableChild) {

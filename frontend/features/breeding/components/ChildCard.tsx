@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import ParentPairRow from './ParentPairRow';
-import SpecialBadge from './SpecialBadge';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
@@ -19,6 +17,8 @@ import ElementBadge from '../../catalog/components/ElementBadge';
 import { getNumberLabel } from '../../catalog/creatureLabels';
 import { useIsDone } from '../../progress/progressStore';
 import { applyBreedingPreset } from '../breedingStore';
+import ParentPairRow from './ParentPairRow';
+import SpecialBadge from './SpecialBadge';
 
 type Props = {
   combo: BreedCombo;

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import ChildCard from './ChildCard';
 import EmptyState from '../../../components/EmptyState';
 import Notice from '../../../components/Notice';
 import ScrollContent from '../../../components/ScrollContent';
@@ -8,6 +7,7 @@ import SpeciesSelector from '../../roster/components/SpeciesSelector';
 import { useBreedingStore } from '../breedingStore';
 import { findChildren } from '../breedingTable';
 import { useBreedingTable, useSpecies } from '../hooks/useBreedingTable';
+import ChildCard from './ChildCard';
 
 export default function FindChildPanel() {
   const { t } = useTranslation();

@@ -2,10 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import ParentFilterChip from './ParentFilterChip';
-import ParentPairCard from './ParentPairCard';
-import RestrictionNotice from './RestrictionNotice';
-import ToolLinks from './ToolLinks';
 import EmptyState from '../../../components/EmptyState';
 import NoResults from '../../../components/NoResults';
 import SectionHeader from '../../../components/SectionHeader';
@@ -19,6 +15,10 @@ import { useBreedingStore } from '../breedingStore';
 import { useCaughtIds } from '../hooks/useCaughtIds';
 import { useRankedPairs } from '../hooks/useRankedPairs';
 import { getPairKey, hasParent, isPairOwned } from '../parentPairs';
+import ParentFilterChip from './ParentFilterChip';
+import ParentPairCard from './ParentPairCard';
+import RestrictionNotice from './RestrictionNotice';
+import ToolLinks from './ToolLinks';
 
 type Props = {
   child: Creature | undefined;

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import ToolLinks from './ToolLinks';
 import IconButton from '../../../components/IconButton';
 import Sheet from '../../../components/Sheet';
 import { SPACING } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import ToolLinks from './ToolLinks';
 
 export default function HeaderActions() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import ParentPairRow from './ParentPairRow';
 import Card from '../../../components/Card';
 import { SPACING } from '../../../constants/theme';
 import type { BreedCombo } from '../../../data/schema/breedCombo';
+import ParentPairRow from './ParentPairRow';
 
 type Props = {
   pair: BreedCombo;

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import ParentLink from './ParentLink';
-import SpecialBadge from './SpecialBadge';
 import Icon from '../../../components/Icon';
 import WrapRow from '../../../components/WrapRow';
 import type { BreedCombo } from '../../../data/schema/breedCombo';
+import ParentLink from './ParentLink';
+import SpecialBadge from './SpecialBadge';
 
 type Props = {
   pair: BreedCombo;

@@ -1,8 +1,8 @@
-import ParentPairCard from './ParentPairCard';
 import Sheet from '../../../components/Sheet';
 import VirtualList from '../../../components/VirtualList';
 import type { BreedCombo } from '../../../data/schema/breedCombo';
 import { getPairKey } from '../parentPairs';
+import ParentPairCard from './ParentPairCard';
 
 /** More pairs than this fill the screen. */
 const MAX_COMPACT_PAIR_COUNT = 8;

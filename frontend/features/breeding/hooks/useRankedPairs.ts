@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { useBreedingTable } from './useBreedingTable';
-import { useCaughtIds } from './useCaughtIds';
 import type { BreedCombo } from '../../../data/schema/breedCombo';
 import { listRankedPairs } from '../parentPairs';
+import { useBreedingTable } from './useBreedingTable';
+import { useCaughtIds } from './useCaughtIds';
 
 export function useRankedPairs(childId: string | undefined): BreedCombo[] {
   const breedingTable = useBreedingTable();

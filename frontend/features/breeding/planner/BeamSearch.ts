@@ -1,3 +1,5 @@
+import type { Species } from '../breedingTable';
+import type { IncrementalSearch } from '../incrementalSearch';
 import { Beam, type MateGroup } from './Beam';
 import {
   type BredCandidate,
@@ -10,8 +12,6 @@ import { ChildQueue, type SearchProblem } from './ChildQueue';
 import { CostLimits } from './CostLimits';
 import { listChildClusters } from './speciesClusters';
 import { IV_TRAITS, PASSIVE_TRAITS, TRAIT_MASK_COUNT, type TraitMask } from './traits';
-import type { Species } from '../breedingTable';
-import type { IncrementalSearch } from '../incrementalSearch';
 
 /**
  * Visits candidates cheapest first, pairs each with the earlier ones and queues their children.

@@ -1,10 +1,10 @@
+import type { Species } from '../breedingTable';
 import { type BredCandidate, createBredCandidate, type Pairing } from './candidate';
 import { CostLimits } from './CostLimits';
 import { PriorityQueue } from './PriorityQueue';
 import type { SpeciesClusters } from './speciesClusters';
 import type { PassiveOption, StepCosts } from './StepCosts';
 import { PASSIVE_TRAITS, type TraitMask } from './traits';
-import type { Species } from '../breedingTable';
 
 /** Most parents need one particular gender, which doubles the eggs of their last step. */
 const TYPICAL_GENDER_FACTOR = 2;

@@ -1,5 +1,6 @@
 import { range, rangeRight, sum } from 'es-toolkit';
 
+import { MAX_PASSIVE_COUNT } from '../../roster/individual';
 import { getExpectedEggCount } from './eggCounts';
 import {
   addDistributions,
@@ -19,7 +20,6 @@ import {
   TRAIT_MASK_COUNT,
   type TraitMask,
 } from './traits';
-import { MAX_PASSIVE_COUNT } from '../../roster/individual';
 
 const DILUTION_PER_EXTRA_PASSIVE = 4;
 export const MAX_DILUTION = DILUTION_PER_EXTRA_PASSIVE * MAX_PASSIVE_COUNT;

@@ -1,10 +1,10 @@
 import { clamp } from 'es-toolkit';
 
+import type { Individual } from '../../roster/individual';
+import type { Species } from '../breedingTable';
 import type { GenderRule } from './plan';
 import type { ExtraClass, PassiveOption } from './StepCosts';
 import type { TraitMask } from './traits';
-import type { Individual } from '../../roster/individual';
-import type { Species } from '../breedingTable';
 
 /** Keeps egg counts finite if a pack has a species of only one gender. */
 const MIN_GENDER_PROBABILITY = 1e-6;

@@ -1,9 +1,9 @@
 import { range, sum, sumBy } from 'es-toolkit';
 
-import type { Scenario } from './eggCounts';
-import { listPassiveProbabilities, type PassiveRules } from './inheritance';
 import { memoizeByIdentity } from '../../../utils/memoizeByIdentity';
 import { MAX_PASSIVE_COUNT } from '../../roster/individual';
+import type { Scenario } from './eggCounts';
+import { listPassiveProbabilities, type PassiveRules } from './inheritance';
 
 /** At index n, the probability that a creature has n passives outside the goal. */
 export type ExtraDistribution = readonly number[];

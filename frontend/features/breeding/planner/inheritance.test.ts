@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit';
 
-import { getIvProbability, listPassiveProbabilities } from './inheritance';
 import { IV_STATS } from '../../roster/individual';
+import { getIvProbability, listPassiveProbabilities } from './inheritance';
 
 const DIGIT_COUNT = 10;
 const rules = { inheritedPassiveWeights: [4, 3, 2, 1], randomPassiveWeights: [4, 3, 2, 1] };

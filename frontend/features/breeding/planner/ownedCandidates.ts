@@ -1,12 +1,12 @@
 import { difference, uniq, uniqBy } from 'es-toolkit';
 
+import type { Individual } from '../../roster/individual';
+import type { Species } from '../breedingTable';
 import type { OwnedCandidate } from './candidate';
 import type { Goal } from './plan';
 import type { SpeciesClusters } from './speciesClusters';
 import type { StepCosts } from './StepCosts';
 import { getTraits } from './traits';
-import type { Individual } from '../../roster/individual';
-import type { Species } from '../breedingTable';
 
 export function createOwnedCandidate(
   individual: Individual,

@@ -1,7 +1,5 @@
 import { meanBy, range } from 'es-toolkit';
 
-import { getTotalEggCount, type PlanStep, planStepSchema } from './plan';
-import { searchPlan } from './planSearch';
 import {
   breedingTable,
   createIndividual,
@@ -14,6 +12,8 @@ import {
 import { simulatePlan } from '../../../test/simulatePlan';
 import type { Individual, Ivs } from '../../roster/individual';
 import { isChainOutdated } from '../savedChain';
+import { getTotalEggCount, type PlanStep, planStepSchema } from './plan';
+import { searchPlan } from './planSearch';
 
 function createSearch(
   roster: Individual[],

@@ -1,5 +1,8 @@
 import { minBy } from 'es-toolkit';
 
+import type { Individual } from '../../roster/individual';
+import type { BreedingTable, Species } from '../breedingTable';
+import type { IncrementalSearch } from '../incrementalSearch';
 import { BeamSearch } from './BeamSearch';
 import type { BredCandidate, OwnedCandidate } from './candidate';
 import type { PassiveRules } from './inheritance';
@@ -16,9 +19,6 @@ import {
 import { clusterSpecies, groupSpeciesByDistance, listScarceSpecies } from './speciesClusters';
 import { StepCosts } from './StepCosts';
 import { countTraits, getGoalTraits, type TraitMask } from './traits';
-import type { Individual } from '../../roster/individual';
-import type { BreedingTable, Species } from '../breedingTable';
-import type { IncrementalSearch } from '../incrementalSearch';
 
 export type PlanRequest = {
   breedingTable: BreedingTable;

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
+import type { Species } from '../breedingTable';
 import {
   assignGenders,
   type BredCandidate,
@@ -25,7 +26,6 @@ import {
   type PlanStep,
 } from './plan';
 import { countTraits, getIvTraitProbability, getPartialGoal, PASSIVE_TRAITS } from './traits';
-import type { Species } from '../breedingTable';
 
 function getExtras(rules: PassiveRules, candidate: Candidate): ExtraDistribution {
   return candidate.kind === 'owned'

@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
 
-import type { OwnedCandidate } from './candidate';
 import { type Gender, GENDERS } from '../../../constants/game';
 import type { Species } from '../breedingTable';
+import type { OwnedCandidate } from './candidate';
 
 /** The first breeding on a shortest route from a species to the target. */
 export type RouteStep = { distance: number; mate: Species; child: Species };

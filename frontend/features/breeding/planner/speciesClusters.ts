@@ -1,7 +1,7 @@
 import { groupBy, partition, sortBy } from 'es-toolkit';
 
-import { getTargetDistance, type RouteMap } from './routeMap';
 import type { Species } from '../breedingTable';
+import { getTargetDistance, type RouteMap } from './routeMap';
 
 /** With at most this many pairs, a species cannot be bred from similar parents instead. */
 const MAX_SCARCE_PAIR_COUNT = 8;

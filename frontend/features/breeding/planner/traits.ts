@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 
+import { type Individual, IV_STATS, type Ivs, MAX_PASSIVE_COUNT } from '../../roster/individual';
 import { getIvProbability } from './inheritance';
 import type { Goal } from './plan';
-import { type Individual, IV_STATS, type Ivs, MAX_PASSIVE_COUNT } from '../../roster/individual';
 
 /**
  * A bit set of the parts of a goal that a creature meets: bits 0-3 for `Goal.passiveIds`, and

@@ -1,12 +1,12 @@
 import { type ComponentProps, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import CreaturePickerSheet from './CreaturePickerSheet';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Sheet from '../../../components/Sheet';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useProgressStore } from '../../progress/progressStore';
+import CreaturePickerSheet from './CreaturePickerSheet';
 
 type Props = ComponentProps<typeof CreaturePickerSheet>;
 

@@ -1,8 +1,8 @@
-import CreaturePortrait from './CreaturePortrait';
 import ListRow, { type ListRowProps } from '../../../components/ListRow';
 import { useActivePack } from '../../../context/PackContext';
 import type { Creature } from '../../../data/schema/creature';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import CreaturePortrait from './CreaturePortrait';
 
 type Props = Partial<ListRowProps> & {
   creature: Creature;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import ItemIcon from './ItemIcon';
 import ListRow, { type ListRowProps } from '../../../components/ListRow';
 import { useActivePack } from '../../../context/PackContext';
 import type { Item } from '../../../data/schema/item';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { getItemSummary } from '../itemLabels';
+import ItemIcon from './ItemIcon';
 
 type Props = Partial<ListRowProps> & {
   item: Item;

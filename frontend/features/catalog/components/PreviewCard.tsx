@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import RecordListSheet, { type RecordList, type RecordRow } from './RecordListSheet';
 import Card from '../../../components/Card';
 import TextLink from '../../../components/TextLink';
+import RecordListSheet, { type RecordList, type RecordRow } from './RecordListSheet';
 
 const PREVIEW_ROW_COUNT = 5;
 

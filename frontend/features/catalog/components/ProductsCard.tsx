@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { getQuantityLabel } from '../itemLabels';
+import { isItem, type Product } from '../products';
 import ItemRow from './ItemRow';
 import PreviewCard from './PreviewCard';
 import StructureRow from './StructureRow';
-import { getQuantityLabel } from '../itemLabels';
-import { isItem, type Product } from '../products';
 
 type Props = {
   title: string;

@@ -1,8 +1,8 @@
-import StructureIcon from './StructureIcon';
 import ListRow, { type ListRowProps } from '../../../components/ListRow';
 import { useActivePack } from '../../../context/PackContext';
 import type { Structure } from '../../../data/schema/technology';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import StructureIcon from './StructureIcon';
 
 type Props = Partial<ListRowProps> & {
   structure: Structure;

@@ -1,5 +1,3 @@
-import ItemIcon from './ItemIcon';
-import StructureIcon from './StructureIcon';
 import TonedPortrait, { type PortraitAppearance } from '../../../components/TonedPortrait';
 import { FALLBACK_STRUCTURE_GLYPH } from '../../../constants/glyphs/structureGlyphs';
 import { useActivePack } from '../../../context/PackContext';
@@ -7,6 +5,8 @@ import type { Technology } from '../../../data/schema/technology';
 import { isItem } from '../products';
 import { POINT_TONES } from '../technologyLabels';
 import { getRewards } from '../technologyRewards';
+import ItemIcon from './ItemIcon';
+import StructureIcon from './StructureIcon';
 
 type Props = PortraitAppearance & {
   technology: Technology;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import TechnologyIcon from './TechnologyIcon';
 import ListRow, { type ListRowProps } from '../../../components/ListRow';
 import { useActivePack } from '../../../context/PackContext';
 import type { Technology } from '../../../data/schema/technology';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { getTechnologySummary } from '../technologyLabels';
+import TechnologyIcon from './TechnologyIcon';
 
 type Props = Partial<ListRowProps> & {
   technology: Technology;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import CaughtCheckbox from './CaughtCheckbox';
 import AppText from '../../../components/AppText';
 import Stepper from '../../../components/Stepper';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
@@ -9,6 +8,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import type { Creature } from '../../../data/schema/creature';
 import { useCatchCount } from '../../progress/progressStore';
 import { useCatchCountEditor } from '../hooks/useCatchCountEditor';
+import CaughtCheckbox from './CaughtCheckbox';
 
 const MAX_CATCH_COUNT = 9999;
 

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import TileCaptions from './TileCaptions';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
@@ -14,6 +13,7 @@ import CreaturePortrait from '../../catalog/components/CreaturePortrait';
 import ElementBadge from '../../catalog/components/ElementBadge';
 import CaughtCheckbox from '../../catches/components/CaughtCheckbox';
 import { useIsDone } from '../../progress/progressStore';
+import TileCaptions from './TileCaptions';
 
 type Props = {
   creature: Creature;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import UpdateButton from './UpdateButton';
-import UpdateStatus from './UpdateStatus';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import IconWell from '../../../components/IconWell';
 import ListRow from '../../../components/ListRow';
 import WrapRow from '../../../components/WrapRow';
 import { useActivePackStore } from '../activePackStore';
+import UpdateButton from './UpdateButton';
+import UpdateStatus from './UpdateStatus';
 
 export default function GameDataCard() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import DownloadProgressBar from './DownloadProgressBar';
 import Notice from '../../../components/Notice';
 import OfflineBanner from '../../../components/OfflineBanner';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { usePackUpdateStore } from '../packUpdateStore';
+import DownloadProgressBar from './DownloadProgressBar';
 
 export default function UpdateStatus() {
   const { t } = useTranslation();

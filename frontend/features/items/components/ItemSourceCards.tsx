@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import OfferCard from './OfferCard';
-import RecipeCards from './RecipeCards';
 import Notice from '../../../components/Notice';
 import { useActivePack } from '../../../context/PackContext';
 import { getResourceItemIds } from '../../../data/resources';
@@ -12,6 +10,8 @@ import CreatureRow from '../../catalog/components/CreatureRow';
 import PreviewCard from '../../catalog/components/PreviewCard';
 import { findFormQualifier, getDropSummary, getNumberLabel } from '../../catalog/creatureLabels';
 import { findDropSources, findOffers, findRanchProducers, findRecipes } from '../itemSources';
+import OfferCard from './OfferCard';
+import RecipeCards from './RecipeCards';
 
 type Props = {
   item: Item;

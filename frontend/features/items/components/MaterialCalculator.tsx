@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import IngredientRow from './IngredientRow';
-import QuantityField from './QuantityField';
-import RawMaterialsCard from './RawMaterialsCard';
 import Card from '../../../components/Card';
 import { useActivePack } from '../../../context/PackContext';
 import { type Craftable, getMaterialTotals } from '../materialTotals';
 import { MIN_QUANTITY } from '../quantity';
+import IngredientRow from './IngredientRow';
+import QuantityField from './QuantityField';
+import RawMaterialsCard from './RawMaterialsCard';
 
 type Props = {
   title: string;

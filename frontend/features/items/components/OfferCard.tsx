@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import IngredientRow from './IngredientRow';
 import Card from '../../../components/Card';
 import IconWell from '../../../components/IconWell';
 import ListRow from '../../../components/ListRow';
@@ -8,6 +7,7 @@ import { useActivePack } from '../../../context/PackContext';
 import type { Marker } from '../../../data/schema/map';
 import { openMap, useAppNavigation } from '../../../hooks/useAppNavigation';
 import { findNearestFastTravel, type Offer } from '../itemSources';
+import IngredientRow from './IngredientRow';
 
 type Props = {
   offer: Offer;

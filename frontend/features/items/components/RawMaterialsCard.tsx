@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import IngredientRow from './IngredientRow';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import { SPACING } from '../../../constants/theme';
 import type { MaterialTotals } from '../materialTotals';
+import IngredientRow from './IngredientRow';
 
 type Props = {
   totals: MaterialTotals;

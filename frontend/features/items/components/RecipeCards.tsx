@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import MaterialCalculator from './MaterialCalculator';
-import UnlockCard from './UnlockCard';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
 import { BORDER_WIDTH } from '../../../constants/theme';
@@ -12,6 +10,8 @@ import { getRecord } from '../../../data/records';
 import type { Recipe } from '../../../data/schema/item';
 import PreviewCard from '../../catalog/components/PreviewCard';
 import StructureRow from '../../catalog/components/StructureRow';
+import MaterialCalculator from './MaterialCalculator';
+import UnlockCard from './UnlockCard';
 
 type Props = {
   /** The alternative recipes of one item. */

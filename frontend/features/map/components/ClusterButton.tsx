@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import MarkerTypeIcon from './MarkerTypeIcon';
-import PinButton, { PIN_ICON_SIZE } from './PinButton';
 import AppText from '../../../components/AppText';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { joinDetails } from '../../../utils/joinDetails';
 import type { ClusterPin } from '../markerClusters';
+import MarkerTypeIcon from './MarkerTypeIcon';
+import PinButton, { PIN_ICON_SIZE } from './PinButton';
 
 type Props = {
   cluster: ClusterPin;

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import CreatureSourceChips from './CreatureSourceChips';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { useActivePack } from '../../../context/PackContext';
 import type { Creature } from '../../../data/schema/creature';
@@ -11,6 +10,7 @@ import { setTimeOfDay, useMapViewStore } from '../mapViewStore';
 import { getLevelRangeLabel } from '../markerLabels';
 import { listSpawners } from '../markers';
 import { listCreatureSpawns, mergeLevelRanges } from '../spawns';
+import CreatureSourceChips from './CreatureSourceChips';
 
 type Props = {
   species: Creature;

@@ -1,7 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import MarkerGroupChip from './MarkerGroupChip';
 import AppText from '../../../components/AppText';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
@@ -13,6 +12,7 @@ import type { Creature } from '../../../data/schema/creature';
 import { openBreeding, useAppNavigation } from '../../../hooks/useAppNavigation';
 import { hasParentPairs, listSourceMarkers, listSpawnMapIds } from '../creatureSources';
 import { switchMap } from '../mapViewStore';
+import MarkerGroupChip from './MarkerGroupChip';
 
 type Props = {
   species: Creature;

@@ -2,7 +2,6 @@ import { xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import MarkerTypeIcon from './MarkerTypeIcon';
 import Card from '../../../components/Card';
 import IconWell from '../../../components/IconWell';
 import OptionRow from '../../../components/OptionRow';
@@ -13,6 +12,7 @@ import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import type { MapFilter } from '../mapFilterStore';
 import { useMapViewStore } from '../mapViewStore';
 import { countMarkers } from '../markers';
+import MarkerTypeIcon from './MarkerTypeIcon';
 
 const ICON_SIZE = 34;
 

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import FilterOptions from './FilterOptions';
-import SubjectRow from './SubjectRow';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import NoResults from '../../../components/NoResults';
@@ -20,6 +18,8 @@ import {
 import type { MapSubject } from '../mapView';
 import { showSubject } from '../mapViewStore';
 import { searchSubjects } from '../subjectSearch';
+import FilterOptions from './FilterOptions';
+import SubjectRow from './SubjectRow';
 
 type Props = {
   /** Until something is typed, `search` lists every subject and `filter` the marker types. */

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import MapCanvas from './MapCanvas';
-import MarkerPopup from './MarkerPopup';
-import SubjectCard from './SubjectCard';
-import ZoomButtons from './ZoomButtons';
 import { SPACING } from '../../../constants/theme';
 import { getFreeAreaOffset, type Size } from '../camera';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useMapView } from '../hooks/useMapView';
 import { useViewportPadding } from '../hooks/useViewportPadding';
 import { HOME_BOUNDS } from '../mapView';
+import MapCanvas from './MapCanvas';
+import MarkerPopup from './MarkerPopup';
+import SubjectCard from './SubjectCard';
+import ZoomButtons from './ZoomButtons';
 
 type Props = {
   viewport: Size;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { getCenteredLayout } from './centeredLayout';
 import { type Camera, getScreenOffset } from '../camera';
 import type { Point } from '../coordinates';
+import { getCenteredLayout } from './centeredLayout';
 
 type Props = {
   liveCamera: SharedValue<Camera>;

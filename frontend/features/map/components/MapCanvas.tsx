@@ -1,12 +1,12 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import PinLayer from './PinLayer';
-import TerrainLayer from './TerrainLayer';
 import type { Size } from '../camera';
 import type { MapCamera } from '../hooks/useMapCamera';
 import { useMapGesture } from '../hooks/useMapGesture';
 import { clearSelection } from '../mapViewStore';
+import PinLayer from './PinLayer';
+import TerrainLayer from './TerrainLayer';
 
 type Props = {
   camera: MapCamera;

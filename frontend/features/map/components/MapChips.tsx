@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import MapPickerChip from './MapPickerChip';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
 import { useActivePack } from '../../../context/PackContext';
@@ -8,6 +7,7 @@ import { getRecord } from '../../../data/records';
 import { useMapView } from '../hooks/useMapView';
 import { removeMarkerType, updateMapFilter, useMapFilterStore } from '../mapFilterStore';
 import { clearSubject } from '../mapViewStore';
+import MapPickerChip from './MapPickerChip';
 
 type ActiveFilter = { label: string; onRemove: () => void };
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import FilterSheet from './FilterSheet';
-import MapChips from './MapChips';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
+import FilterSheet from './FilterSheet';
+import MapChips from './MapChips';
 
 export default function MapToolbar() {
   const { t } = useTranslation();

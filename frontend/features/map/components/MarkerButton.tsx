@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import MarkerIcon from './MarkerIcon';
-import PinButton, { PIN_ICON_SIZE, SELECTED_PIN_ICON_SIZE } from './PinButton';
 import CheckMark from '../../../components/CheckMark';
 import { useActivePack } from '../../../context/PackContext';
 import type { Marker } from '../../../data/schema/map';
@@ -9,6 +7,8 @@ import { joinDetails } from '../../../utils/joinDetails';
 import { useProgressStore } from '../../progress/progressStore';
 import { getMarkerName, getMarkerSummary } from '../markerLabels';
 import { isMarkerBeaten } from '../markers';
+import MarkerIcon from './MarkerIcon';
+import PinButton, { PIN_ICON_SIZE, SELECTED_PIN_ICON_SIZE } from './PinButton';
 
 type Props = {
   marker: Marker;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import MarkerContentRow from './MarkerContentRow';
 import AppText from '../../../components/AppText';
 import VirtualList from '../../../components/VirtualList';
 import { BORDER_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import type { ContentEntry } from '../markerContents';
+import MarkerContentRow from './MarkerContentRow';
 
 const ROW_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
 const MAX_WINDOW_SHARE = 0.22;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import MarkerListSheet from './MarkerListSheet';
 import Chip from '../../../components/Chip';
 import { useActivePack } from '../../../context/PackContext';
 import type { Marker } from '../../../data/schema/map';
 import { goToMarker } from '../mapViewStore';
+import MarkerListSheet from './MarkerListSheet';
 
 type Props = {
   label: string;

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 
-import MarkerTypeIcon from './MarkerTypeIcon';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import type { Marker } from '../../../data/schema/map';
 import CreaturePortrait from '../../catalog/components/CreaturePortrait';
 import ItemIcon from '../../catalog/components/ItemIcon';
 import { findMarkerItem } from '../markers';
+import MarkerTypeIcon from './MarkerTypeIcon';
 
 type Props = {
   marker: Marker;

@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 
-import MarkerRow from './MarkerRow';
 import Sheet from '../../../components/Sheet';
 import VirtualList from '../../../components/VirtualList';
 import type { Marker } from '../../../data/schema/map';
+import MarkerRow from './MarkerRow';
 
 /** A longer list fills the screen and is virtualized. */
 const MAX_COMPACT_ROW_COUNT = 6;

@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import BossActions from './BossActions';
-import FloatingCard from './FloatingCard';
-import MarkerContentList from './MarkerContentList';
-import MarkerRow from './MarkerRow';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import Notice from '../../../components/Notice';
@@ -14,6 +10,10 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { clearSelection } from '../mapViewStore';
 import { listMarkerContents } from '../markerContents';
 import { findMarkerEncounter, findMarkerItem } from '../markers';
+import BossActions from './BossActions';
+import FloatingCard from './FloatingCard';
+import MarkerContentList from './MarkerContentList';
+import MarkerRow from './MarkerRow';
 
 type Props = {
   marker: Marker;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import MarkerIcon from './MarkerIcon';
 import ListRow, { type ListRowProps } from '../../../components/ListRow';
 import { useActivePack } from '../../../context/PackContext';
 import type { Marker } from '../../../data/schema/map';
 import { getMarkerName, getMarkerSummary } from '../markerLabels';
+import MarkerIcon from './MarkerIcon';
 
 type Props = Partial<ListRowProps> & {
   marker: Marker;

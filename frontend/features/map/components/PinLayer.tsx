@@ -1,12 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ClusterButton from './ClusterButton';
-import MapAnchor from './MapAnchor';
-import MarkerButton from './MarkerButton';
-import MarkerListSheet from './MarkerListSheet';
-import { SELECTED_PIN_SIZE } from './PinButton';
-import RegionLabelLayer from './RegionLabelLayer';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import type { Marker } from '../../../data/schema/map';
 import { getScreenOffset, panCamera, type Size } from '../camera';
@@ -22,6 +16,12 @@ import {
   listClusterMarkers,
   listVisiblePins,
 } from '../markerClusters';
+import ClusterButton from './ClusterButton';
+import MapAnchor from './MapAnchor';
+import MarkerButton from './MarkerButton';
+import MarkerListSheet from './MarkerListSheet';
+import { SELECTED_PIN_SIZE } from './PinButton';
+import RegionLabelLayer from './RegionLabelLayer';
 
 /** A popup can cover half the viewport, so its marker stays this many points above the centre. */
 const POPUP_CLEARANCE = 50;

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import MapAnchor from './MapAnchor';
 import AppText from '../../../components/AppText';
 import { getMapColors } from '../../../constants/mapColors';
 import { RADIUS } from '../../../constants/theme';
@@ -18,6 +17,7 @@ import {
   MAX_LABEL_WIDTH,
   placeRegionLabels,
 } from '../regionLabels';
+import MapAnchor from './MapAnchor';
 
 type Props = {
   worldMap: WorldMap;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import CreatureHabitat from './CreatureHabitat';
-import FloatingCard from './FloatingCard';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import EncounterRow from '../../catalog/components/EncounterRow';
 import ItemRow from '../../catalog/components/ItemRow';
 import { listSubjectMarkers, type MapSubject } from '../mapView';
 import { showSubject, useMapViewStore } from '../mapViewStore';
+import CreatureHabitat from './CreatureHabitat';
+import FloatingCard from './FloatingCard';
 
 type Props = {
   subject: MapSubject;

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import TerrainTile from './TerrainTile';
 import { createCamera, type Size } from '../camera';
 import { MAP_SIZE } from '../coordinates';
 import type { MapCamera } from '../hooks/useMapCamera';
 import { useMapView } from '../hooks/useMapView';
 import { findSpawnAreaPath } from '../spawns';
+import TerrainTile from './TerrainTile';
 
 /** The points of sharp terrain beyond each edge of the viewport. */
 const OVERSCAN = 140;

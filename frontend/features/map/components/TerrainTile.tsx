@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
-import { getCenteredLayout } from './centeredLayout';
-import TerrainPaths from './TerrainPaths';
 import { getMapColors } from '../../../constants/mapColors';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Terrain, TimeOfDay } from '../../../data/schema/map';
 import { type Camera, getVisibleBounds } from '../camera';
+import { getCenteredLayout } from './centeredLayout';
+import TerrainPaths from './TerrainPaths';
 
 const OUTLINE_POINTS = 1.5;
 /** Keeps outlines thin when a gesture magnifies a tile that was drawn zoomed out. */

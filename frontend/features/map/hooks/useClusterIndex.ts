@@ -1,6 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import { useMapView } from './useMapView';
 import { useActivePack } from '../../../context/PackContext';
 import { EMPTY_PROGRESS } from '../../progress/progress';
 import { useProgressStore } from '../../progress/progressStore';
@@ -8,6 +7,7 @@ import { useMapFilterStore } from '../mapFilterStore';
 import { listSubjectMarkers } from '../mapView';
 import { type ClusterIndex, createClusterIndex } from '../markerClusters';
 import { isMarkerBeaten, listMarkers } from '../markers';
+import { useMapView } from './useMapView';
 
 /** Indexes the markers of the current subject or, without one, those that pass the filter. */
 export function useClusterIndex(): ClusterIndex {

@@ -1,9 +1,9 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { cancelAnimation, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
-import type { MapCamera } from './useMapCamera';
 import { panCamera, type Size, zoomCamera } from '../camera';
 import type { Point } from '../coordinates';
+import type { MapCamera } from './useMapCamera';
 
 const DOUBLE_TAP_ZOOM_FACTOR = 2;
 const MAX_TAP_DISTANCE = 24;

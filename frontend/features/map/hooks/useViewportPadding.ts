@@ -1,8 +1,8 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useMapView } from './useMapView';
 import { SPACING } from '../../../constants/theme';
 import type { ViewportPadding } from '../camera';
+import { useMapView } from './useMapView';
 
 // The usual heights of the controls, with room for half a marker.
 const TOOLBAR_CLEARANCE = 132;

@@ -1,8 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import ProCard from './ProCard';
-import TipsCard from './TipsCard';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import LoadingState from '../../../components/LoadingState';
@@ -12,6 +10,8 @@ import { useServices } from '../../../context/ServicesContext';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import type { Session } from '../../account/sessionStore';
 import { useCheckout } from '../hooks/useCheckout';
+import ProCard from './ProCard';
+import TipsCard from './TipsCard';
 
 type Props = {
   session: Session;

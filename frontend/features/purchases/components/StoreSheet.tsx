@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import OutcomeNotice from './OutcomeNotice';
-import StoreOffers from './StoreOffers';
 import Sheet from '../../../components/Sheet';
 import SignInForm from '../../account/components/SignInForm';
 import { useSession } from '../../account/sessionStore';
 import { closeStoreSheet, useStoreSheetStore } from '../storeSheetStore';
+import OutcomeNotice from './OutcomeNotice';
+import StoreOffers from './StoreOffers';
 
 export default function StoreSheet() {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import TipButton from './TipButton';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import { SPACING } from '../../../constants/theme';
 import { type Product, TIP_PRODUCT_IDS } from '../../../services/billing';
 import { useEntitlement } from '../entitlementStore';
 import type { Checkout } from '../hooks/useCheckout';
+import TipButton from './TipButton';
 
 const TIP_TIERS = [
   { size: 'small', icon: 'nutrition', tone: 'Leaf' },

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import GenderBadge from './GenderBadge';
-import IndividualTraits from './IndividualTraits';
 import Card from '../../../components/Card';
 import WrapRow from '../../../components/WrapRow';
 import { SPACING } from '../../../constants/theme';
 import type { Creature } from '../../../data/schema/creature';
 import CreatureRow from '../../catalog/components/CreatureRow';
 import type { Individual } from '../individual';
+import GenderBadge from './GenderBadge';
+import IndividualTraits from './IndividualTraits';
 
 type Props = {
   species: Creature;

@@ -3,9 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import IvFields from './IvFields';
-import PassiveSelector from './PassiveSelector';
-import SpeciesSelector from './SpeciesSelector';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -17,6 +14,9 @@ import type { Creature } from '../../../data/schema/creature';
 import { useIvForm } from '../hooks/useIvForm';
 import { useRosterActions } from '../hooks/useRosterActions';
 import type { Individual } from '../individual';
+import IvFields from './IvFields';
+import PassiveSelector from './PassiveSelector';
+import SpeciesSelector from './SpeciesSelector';
 
 export type IndividualSheetSubject = {
   species?: Creature;

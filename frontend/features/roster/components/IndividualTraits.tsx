@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import PassiveLink from './PassiveLink';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import { joinDetails } from '../../../utils/joinDetails';
 import { type Individual, IV_STATS } from '../individual';
+import PassiveLink from './PassiveLink';
 
 type Props = {
   individual: Individual;

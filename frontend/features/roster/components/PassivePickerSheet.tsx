@@ -2,7 +2,6 @@ import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import SelectedPassiveChips from './SelectedPassiveChips';
 import Button from '../../../components/Button';
 import Checkbox from '../../../components/Checkbox';
 import ChipBar from '../../../components/ChipBar';
@@ -18,6 +17,7 @@ import { useActivePack } from '../../../context/PackContext';
 import SkillRow from '../../skills/components/SkillRow';
 import { usePassiveSearch } from '../hooks/usePassiveSearch';
 import { MAX_PASSIVE_COUNT } from '../individual';
+import SelectedPassiveChips from './SelectedPassiveChips';
 
 type Props = {
   initialIds: readonly string[];

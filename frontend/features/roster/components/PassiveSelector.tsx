@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import PassivePickerSheet from './PassivePickerSheet';
-import SelectedPassiveChips, { type PassiveSelectionProps } from './SelectedPassiveChips';
 import Chip from '../../../components/Chip';
 import { MAX_PASSIVE_COUNT } from '../individual';
+import PassivePickerSheet from './PassivePickerSheet';
+import SelectedPassiveChips, { type PassiveSelectionProps } from './SelectedPassiveChips';
 
 type Props = PassiveSelectionProps & {
   hasRosterFilter?: boolean;

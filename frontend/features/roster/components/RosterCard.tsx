@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import GenderBadge from './GenderBadge';
-import IndividualSheet, { type IndividualSheetSubject } from './IndividualSheet';
-import IndividualTraits from './IndividualTraits';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -15,6 +12,9 @@ import WrapRow from '../../../components/WrapRow';
 import type { Creature } from '../../../data/schema/creature';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRosterStore } from '../rosterStore';
+import GenderBadge from './GenderBadge';
+import IndividualSheet, { type IndividualSheetSubject } from './IndividualSheet';
+import IndividualTraits from './IndividualTraits';
 
 const MAX_VISIBLE_COUNT = 5;
 

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { useKnownIndividuals } from './useKnownIndividuals';
 import type { Skill } from '../../../data/schema/skill';
 import { useWordingContext } from '../../skills/hooks/useWordingContext';
 import { getSkillIndex, querySkills } from '../../skills/skillQuery';
+import { useKnownIndividuals } from './useKnownIndividuals';
 
 /** Returns the passives that match `query`, strongest first. */
 export function usePassiveSearch(query: string, isRosterOnly: boolean): readonly Skill[] {

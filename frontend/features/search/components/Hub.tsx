@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import HubTile from './HubTile';
 import IconWell from '../../../components/IconWell';
 import ListRow from '../../../components/ListRow';
 import ScrollContent from '../../../components/ScrollContent';
 import TileGrid from '../../../components/TileGrid';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import HubTile from './HubTile';
 
 export default function Hub() {
   const { t } = useTranslation();

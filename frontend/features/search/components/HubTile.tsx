@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import HubProgress from './HubProgress';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import TonedPortrait from '../../../components/TonedPortrait';
@@ -18,6 +17,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import type { ProgressKind } from '../../progress/progress';
+import HubProgress from './HubProgress';
 
 type Props = {
   screenName: HubScreenName;

@@ -2,7 +2,6 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import SearchResultRow from './SearchResultRow';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
 import EmptyState from '../../../components/EmptyState';
@@ -14,6 +13,7 @@ import { useActivePack } from '../../../context/PackContext';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { type SearchKind, searchPack } from '../globalSearch';
 import { buildResultRows, type ResultRow } from '../resultRows';
+import SearchResultRow from './SearchResultRow';
 
 const KIND_LABEL_KEYS = {
   creatures: 'tracker.categories.creature',

@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import MessageField from './MessageField';
 import Button from '../../../components/Button';
 import FormSheet from '../../../components/FormSheet';
 import { createBroadcastSchema, type MessageValues } from '../actionForms';
 import { useServerAction } from '../hooks/useServerAction';
 import type { Server } from '../server';
+import MessageField from './MessageField';
 
 type Props = {
   server: Server;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import BroadcastSheet from './BroadcastSheet';
-import ShutdownSheet from './ShutdownSheet';
-import UnbanSheet from './UnbanSheet';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import { useServerAction } from '../hooks/useServerAction';
 import type { Server } from '../server';
+import BroadcastSheet from './BroadcastSheet';
+import ShutdownSheet from './ShutdownSheet';
+import UnbanSheet from './UnbanSheet';
 
 type Props = {
   server: Server;

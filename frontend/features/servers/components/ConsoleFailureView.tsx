@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import SetupStepsCard from './SetupStepsCard';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import type { IconName } from '../../../components/Icon';
@@ -10,6 +9,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Server } from '../server';
 import { isLocalHost } from '../serverAddress';
 import { type ConsoleFailure, isPasswordFailure } from '../serverConnection';
+import SetupStepsCard from './SetupStepsCard';
 
 const APPEARANCES: Record<ConsoleFailure, { icon: IconName; tone: 'warning' | 'danger' }> = {
   missingPassword: { icon: 'key', tone: 'warning' },

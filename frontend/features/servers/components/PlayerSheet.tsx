@@ -2,8 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import CopyableValue from './CopyableValue';
-import MessageField from './MessageField';
 import type { Player } from '../../../api/gameServerSchemas';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -15,6 +13,8 @@ import { useServerAction } from '../hooks/useServerAction';
 import type { Server } from '../server';
 import { getPlayerName } from '../serverLabels';
 import { addBanRecord } from '../serversStore';
+import CopyableValue from './CopyableValue';
+import MessageField from './MessageField';
 
 type Props = {
   server: Server;

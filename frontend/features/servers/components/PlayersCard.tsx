@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import PlayerRow from './PlayerRow';
-import PlayerSheet from './PlayerSheet';
 import type { Player } from '../../../api/gameServerSchemas';
 import Card from '../../../components/Card';
 import IconWell from '../../../components/IconWell';
 import ListRow from '../../../components/ListRow';
 import type { Server } from '../server';
+import PlayerRow from './PlayerRow';
+import PlayerSheet from './PlayerSheet';
 
 type Props = {
   server: Server;

@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
-import ConsoleActions from './ConsoleActions';
-import ConsoleFailureView from './ConsoleFailureView';
-import ConsoleHero from './ConsoleHero';
-import MetricsCard from './MetricsCard';
-import PlayersCard from './PlayersCard';
 import LoadingState from '../../../components/LoadingState';
 import OfflineBanner from '../../../components/OfflineBanner';
 import ScrollContent from '../../../components/ScrollContent';
@@ -13,6 +8,11 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useServerStatus } from '../hooks/useServerStatus';
 import type { Server } from '../server';
 import { isPasswordFailure } from '../serverConnection';
+import ConsoleActions from './ConsoleActions';
+import ConsoleFailureView from './ConsoleFailureView';
+import ConsoleHero from './ConsoleHero';
+import MetricsCard from './MetricsCard';
+import PlayersCard from './PlayersCard';
 
 type Props = {
   server: Server;

@@ -1,8 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import HostField from './HostField';
-import PasswordField from './PasswordField';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import FormTextField from '../../../components/FormTextField';
@@ -12,6 +10,8 @@ import OptionRow from '../../../components/OptionRow';
 import type { ServerForm } from '../hooks/useServerForm';
 import { DEFAULT_PORT, isPublicCleartext } from '../serverAddress';
 import { canKeepPassword, resolveEndpoint } from '../serverForm';
+import HostField from './HostField';
+import PasswordField from './PasswordField';
 
 type Props = {
   form: ServerForm;

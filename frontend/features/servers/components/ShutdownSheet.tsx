@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import MessageField from './MessageField';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import FormSheet from '../../../components/FormSheet';
@@ -13,6 +12,7 @@ import { createShutdownSchema, type ShutdownRequest } from '../actionForms';
 import { useServerAction } from '../hooks/useServerAction';
 import type { Server } from '../server';
 import { formatDelay } from '../serverLabels';
+import MessageField from './MessageField';
 
 const DEFAULT_DELAY_SECONDS = 60;
 const PRESET_DELAYS_SECONDS = [10, DEFAULT_DELAY_SECONDS, 300, 900];

@@ -2,12 +2,12 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { getServerQueryKey } from './useServerStatus';
 import type { GameServerClient } from '../../../api/gameServerClient';
 import { showToast } from '../../../components/overlay/overlayStore';
 import { useServices } from '../../../context/ServicesContext';
 import type { Server } from '../server';
 import { createAuthorizedClient, getConsoleFailure } from '../serverConnection';
+import { getServerQueryKey } from './useServerStatus';
 
 /** A server on the LAN can answer between the two taps of a double tap. */
 const MIN_PENDING_DURATION_MS = 500;

@@ -5,7 +5,6 @@ import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getServerQueryKey } from './useServerStatus';
 import { requestConfirmation, showToast } from '../../../components/overlay/overlayStore';
 import { useServices } from '../../../context/ServicesContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -20,6 +19,7 @@ import {
 } from '../serverForm';
 import { readPassword } from '../serverPasswords';
 import { deleteServer, saveServer } from '../serversStore';
+import { getServerQueryKey } from './useServerStatus';
 
 export type ServerForm = UseFormReturn<ServerFormValues, unknown, ServerDraft>;
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import EffectList from './EffectList';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import StatTile from '../../../components/StatTile';
@@ -10,6 +9,7 @@ import { useActivePack } from '../../../context/PackContext';
 import type { ActiveSkill } from '../../../data/schema/skill';
 import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import ElementBadge from '../../catalog/components/ElementBadge';
+import EffectList from './EffectList';
 
 type Props = {
   skill: ActiveSkill;

@@ -2,12 +2,12 @@ import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import EffectRow from './EffectRow';
 import Badge from '../../../components/Badge';
 import WrapRow from '../../../components/WrapRow';
 import { SPACING } from '../../../constants/theme';
 import type { Effect } from '../../../data/schema/skill';
 import { describeActivation } from '../effectText';
+import EffectRow from './EffectRow';
 
 type Props = {
   effects: Effect[];

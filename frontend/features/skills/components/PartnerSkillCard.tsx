@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import EffectList from './EffectList';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import SegmentedControl from '../../../components/SegmentedControl';
@@ -10,6 +9,7 @@ import StatTile from '../../../components/StatTile';
 import TileGrid from '../../../components/TileGrid';
 import { PARTNER_RANK_COUNT, type PartnerSkill } from '../../../data/schema/skill';
 import { dependsOnRank, getEffectsAtRank, getValueAtRank } from '../partnerRanks';
+import EffectList from './EffectList';
 
 type Props = {
   skill: PartnerSkill;

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 
-import SkillRow from './SkillRow';
-import SkillSummary from './SkillSummary';
 import AppText from '../../../components/AppText';
 import { useActivePack } from '../../../context/PackContext';
 import type { Skill } from '../../../data/schema/skill';
 import { findPartnerSpecies } from '../skillHolders';
+import SkillRow from './SkillRow';
+import SkillSummary from './SkillSummary';
 
 type Props = {
   skill: Skill;

@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import ActiveSkillCard from './ActiveSkillCard';
-import EffectList from './EffectList';
-import PartnerSkillCard from './PartnerSkillCard';
-import SkillHero from './SkillHero';
-import SkillItemCard from './SkillItemCard';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import SectionHeader from '../../../components/SectionHeader';
@@ -13,6 +8,11 @@ import { SPACING } from '../../../constants/theme';
 import type { Skill } from '../../../data/schema/skill';
 import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import GameDescription from '../../catalog/components/GameDescription';
+import ActiveSkillCard from './ActiveSkillCard';
+import EffectList from './EffectList';
+import PartnerSkillCard from './PartnerSkillCard';
+import SkillHero from './SkillHero';
+import SkillItemCard from './SkillItemCard';
 
 type Props = {
   skill: Skill;

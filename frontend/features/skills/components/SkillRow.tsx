@@ -1,10 +1,10 @@
-import SkillSummary from './SkillSummary';
 import ListRow, { type ListRowProps } from '../../../components/ListRow';
 import TonedPortrait from '../../../components/TonedPortrait';
 import { useActivePack } from '../../../context/PackContext';
 import type { Skill } from '../../../data/schema/skill';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { getSkillAppearance } from '../skillAppearance';
+import SkillSummary from './SkillSummary';
 
 type Props = Partial<ListRowProps> & {
   skill: Skill;

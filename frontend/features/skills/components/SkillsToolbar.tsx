@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import SkillKindSelector from './SkillKindSelector';
 import Chip from '../../../components/Chip';
 import ChipBar from '../../../components/ChipBar';
 import SearchField from '../../../components/SearchField';
 import Toolbar from '../../../components/Toolbar';
 import ElementFilterChip from '../../catalog/components/ElementFilterChip';
 import type { SkillQuery } from '../skillQuery';
+import SkillKindSelector from './SkillKindSelector';
 
 type Props = {
   query: SkillQuery;

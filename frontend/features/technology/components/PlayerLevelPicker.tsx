@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import PlayerLevelSheet from './PlayerLevelSheet';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { useButtonColors } from '../../../components/useButtonColors';
 import { BORDER_WIDTH, BUTTON_EDGE_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
 import { usePlayerLevel } from '../playerLevelStore';
+import PlayerLevelSheet from './PlayerLevelSheet';
 
 export default function PlayerLevelPicker() {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import CostBadge from './CostBadge';
-import PlayerLevelPicker from './PlayerLevelPicker';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import WrapRow from '../../../components/WrapRow';
@@ -10,6 +8,8 @@ import { POINT_TYPES } from '../../../constants/game';
 import { SPACING } from '../../../constants/theme';
 import { useRemainingTechnologies } from '../hooks/useRemainingTechnologies';
 import { sumCosts } from '../technologyPoints';
+import CostBadge from './CostBadge';
+import PlayerLevelPicker from './PlayerLevelPicker';
 
 export default function PointsSummary() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import CostBadge from './CostBadge';
 import AppText from '../../../components/AppText';
 import WrapRow from '../../../components/WrapRow';
 import { useActivePack } from '../../../context/PackContext';
@@ -10,6 +9,7 @@ import TechnologyRow from '../../catalog/components/TechnologyRow';
 import { getRewardSummary } from '../../catalog/technologyLabels';
 import ProgressCheckbox from '../../progress/components/ProgressCheckbox';
 import { useIsDone } from '../../progress/progressStore';
+import CostBadge from './CostBadge';
 
 type Props = {
   technology: Technology;

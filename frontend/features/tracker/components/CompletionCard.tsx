@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import CompletionRing from './CompletionRing';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import { SPACING } from '../../../constants/theme';
 import { useActivePack } from '../../../context/PackContext';
 import { getOverallCompletion } from '../../progress/completion';
 import { useProgressStore } from '../../progress/progressStore';
+import CompletionRing from './CompletionRing';
 
 export default function CompletionCard() {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import MissingRowControls from './MissingRowControls';
 import { useActivePack } from '../../../context/PackContext';
 import { getRecord } from '../../../data/records';
 import { getResourceItemIds } from '../../../data/resources';
@@ -10,6 +9,7 @@ import ItemRow from '../../catalog/components/ItemRow';
 import TechnologyRow from '../../catalog/components/TechnologyRow';
 import { getNumberLabel } from '../../catalog/creatureLabels';
 import type { ProgressKind } from '../../progress/progress';
+import MissingRowControls from './MissingRowControls';
 
 type Props = {
   kind: ProgressKind;

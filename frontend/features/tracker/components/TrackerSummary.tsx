@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import CategoriesCard from './CategoriesCard';
-import CompletionCard from './CompletionCard';
 import SectionHeader from '../../../components/SectionHeader';
 import TextLink from '../../../components/TextLink';
 import { SPACING } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ProgressKind } from '../../progress/progress';
+import CategoriesCard from './CategoriesCard';
+import CompletionCard from './CompletionCard';
 
 type Props = {
   selectedKind: ProgressKind;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import SpeciesFigure, { type SpeciesFigureProps } from './SpeciesFigure';
 import Icon from '../../../../components/Icon';
+import SpeciesFigure, { type SpeciesFigureProps } from './SpeciesFigure';
 
 const OPERATOR_SIZE = 18;
 

@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import WildSpeciesRow from './WildSpeciesRow';
 import Card from '../../../../components/Card';
 import LoadingState from '../../../../components/LoadingState';
 import Notice from '../../../../components/Notice';
 import { useBreedingTable } from '../../hooks/useBreedingTable';
 import { useIncrementalSearch } from '../../hooks/useIncrementalSearch';
 import { searchCatchSuggestions } from '../../wildChains';
+import WildSpeciesRow from './WildSpeciesRow';
 
 type Props = {
   targetId: string;

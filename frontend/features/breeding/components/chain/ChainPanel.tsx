@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import ShortestChain from './ShortestChain';
 import EmptyState from '../../../../components/EmptyState';
 import ScrollContent from '../../../../components/ScrollContent';
 import ToggleChip from '../../../../components/ToggleChip';
@@ -13,6 +12,7 @@ import { isGoalEmpty } from '../../planner/plan';
 import MinIvSelector from '../plan/MinIvSelector';
 import PlanSearch from '../plan/PlanSearch';
 import RosterChip from '../plan/RosterChip';
+import ShortestChain from './ShortestChain';
 
 type Props = {
   target: Creature | undefined;

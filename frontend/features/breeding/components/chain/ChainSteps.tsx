@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import BreedingEquation from './BreedingEquation';
-import type { SpeciesFigureProps } from './SpeciesFigure';
-import StepCard from './StepCard';
-import WildSpeciesRow from './WildSpeciesRow';
 import Card from '../../../../components/Card';
 import type { ChainStep } from '../../chainSearch';
 import { useBreedingTable } from '../../hooks/useBreedingTable';
 import { useCaughtIds } from '../../hooks/useCaughtIds';
 import { findStepCombo } from '../../savedChain';
 import { listStartingIds } from '../../wildChains';
+import BreedingEquation from './BreedingEquation';
+import type { SpeciesFigureProps } from './SpeciesFigure';
+import StepCard from './StepCard';
+import WildSpeciesRow from './WildSpeciesRow';
 
 type Props = {
   steps: readonly ChainStep[];

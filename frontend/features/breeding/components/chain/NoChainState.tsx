@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import CatchSuggestions from './CatchSuggestions';
-import WildSpeciesRow from './WildSpeciesRow';
 import Button from '../../../../components/Button';
 import ButtonRow from '../../../../components/ButtonRow';
 import Card from '../../../../components/Card';
@@ -15,6 +13,8 @@ import { useCaughtIds } from '../../hooks/useCaughtIds';
 import { findRestriction } from '../../parentPairs';
 import OpenIndexButton from '../OpenIndexButton';
 import RestrictionNotice from '../RestrictionNotice';
+import CatchSuggestions from './CatchSuggestions';
+import WildSpeciesRow from './WildSpeciesRow';
 
 type Props = {
   target: Creature;

@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ChainSteps from './ChainSteps';
-import NoChainState from './NoChainState';
 import SectionHeader from '../../../../components/SectionHeader';
 import type { Creature } from '../../../../data/schema/creature';
 import { findShortestChain } from '../../chainSearch';
@@ -10,6 +8,8 @@ import { useBreedingTable } from '../../hooks/useBreedingTable';
 import { useCaughtIds } from '../../hooks/useCaughtIds';
 import { findChainWithCatches } from '../../wildChains';
 import SaveChainButton from '../saved/SaveChainButton';
+import ChainSteps from './ChainSteps';
+import NoChainState from './NoChainState';
 
 type Props = {
   target: Creature;

@@ -2,10 +2,10 @@ import { omit } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import MinIvSheet from './MinIvSheet';
 import Chip from '../../../../components/Chip';
 import type { Ivs } from '../../../roster/individual';
 import { listMinIvLabels } from '../../planLabels';
+import MinIvSheet from './MinIvSheet';
 
 type Props = {
   minIvs: Ivs;

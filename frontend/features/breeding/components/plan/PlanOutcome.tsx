@@ -1,8 +1,6 @@
 import { difference } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import OpenRosterButton from './OpenRosterButton';
-import PlanSteps from './PlanSteps';
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
 import ButtonRow from '../../../../components/ButtonRow';
@@ -18,6 +16,8 @@ import type { Goal } from '../../planner/plan';
 import type { PlanResult } from '../../planner/planSearch';
 import RestrictionNotice from '../RestrictionNotice';
 import SaveChainButton from '../saved/SaveChainButton';
+import OpenRosterButton from './OpenRosterButton';
+import PlanSteps from './PlanSteps';
 
 type Props = {
   target: Creature;

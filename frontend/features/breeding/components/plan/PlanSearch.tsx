@@ -1,8 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import OpenRosterButton from './OpenRosterButton';
-import PlanOutcome from './PlanOutcome';
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
@@ -16,6 +14,8 @@ import { useBreedingTable } from '../../hooks/useBreedingTable';
 import { useIncrementalSearch } from '../../hooks/useIncrementalSearch';
 import type { Goal } from '../../planner/plan';
 import { searchPlan } from '../../planner/planSearch';
+import OpenRosterButton from './OpenRosterButton';
+import PlanOutcome from './PlanOutcome';
 
 type Props = {
   target: Creature;

@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import KeepConditions from './KeepConditions';
-import RosterParent from './RosterParent';
-import StepOdds from './StepOdds';
 import {
   findMateStepIndex,
   getFixedGender,
@@ -12,6 +9,9 @@ import {
 import BreedingEquation from '../chain/BreedingEquation';
 import type { SpeciesFigureProps } from '../chain/SpeciesFigure';
 import StepCard from '../chain/StepCard';
+import KeepConditions from './KeepConditions';
+import RosterParent from './RosterParent';
+import StepOdds from './StepOdds';
 
 type Props = {
   steps: readonly PlanStep[];

@@ -1,13 +1,13 @@
 import { round } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import PlanStepCard from './PlanStepCard';
 import Icon from '../../../../components/Icon';
 import Notice from '../../../../components/Notice';
 import StatTile from '../../../../components/StatTile';
 import TileGrid from '../../../../components/TileGrid';
 import { useNumberFormat } from '../../../../hooks/useNumberFormat';
 import { getTotalEggCount, type PlanStep } from '../../planner/plan';
+import PlanStepCard from './PlanStepCard';
 
 /** An egg takes 300 s of work at a breeding farm. */
 const EGGS_PER_HOUR = 12;

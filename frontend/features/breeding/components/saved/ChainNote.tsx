@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import NoteSheet from './NoteSheet';
 import IconWell from '../../../../components/IconWell';
 import ListRow from '../../../../components/ListRow';
 import type { SavedChain } from '../../savedChain';
 import { setChainNote } from '../../savedChainStore';
+import NoteSheet from './NoteSheet';
 
 type Props = {
   chain: SavedChain;

@@ -2,12 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import NoteSheet from './NoteSheet';
 import Button from '../../../../components/Button';
 import { showToast } from '../../../../components/overlay/overlayStore';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { type ChainContent, MAX_SAVED_CHAIN_COUNT } from '../../savedChain';
 import { saveChain } from '../../savedChainStore';
+import NoteSheet from './NoteSheet';
 
 type Props = {
   content: ChainContent;
