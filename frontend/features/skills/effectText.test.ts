@@ -8,7 +8,7 @@ function createEffect(fields: Partial<Effect>): Effect {
   return { type: 'ShotAttack', value: 10, target: 'ToSelf', ...fields };
 }
 
-function summarize(fields: Partial<Effect>) {
+function summarizeEffect(fields: Partial<Effect>) {
   return summarizeEffects(context, [createEffect(fields)]);
 }
 
@@ -25,7 +25,7 @@ it.each([
   ['FollowUp', 0, 'Joins in when you fight'],
   ['LowGravity', 1, 'Low gravity'],
 ])('words %s with the value %d as "%s"', (type, value, expectedText) => {
-  expect(summarize({ type, value })).toBe(expectedText);
+  expect(summarizeEffect({ type, value })).toBe(expectedText);
 });
 
 it.each([
@@ -45,7 +45,7 @@ it('names the subject with the game text of the chosen language', () => {
 });
 
 it('states the target, item type and condition', () => {
-  const text = summarize({ target: 'ToTrainer', itemType: 'WeaponBow', condition: 'Night' });
+  const text = summarizeEffect({ target: 'ToTrainer', itemType: 'WeaponBow', condition: 'Night' });
 
   expect(text).toBe('Attack +10% (Player, Bows, At night)');
 });
@@ -60,15 +60,15 @@ it('links once to items that share a name', () => {
 
 describe('vocabulary from a later pack', () => {
   it('words an unknown type without its name or value', () => {
-    expect(summarize({ type: 'Future_Effect' })).toBe('Special effect');
+    expect(summarizeEffect({ type: 'Future_Effect' })).toBe('Special effect');
   });
 
   it('omits an unknown target', () => {
-    expect(summarize({ target: 'ToFutureTarget' })).toBe('Attack +10%');
+    expect(summarizeEffect({ target: 'ToFutureTarget' })).toBe('Attack +10%');
   });
 
   it.each(['condition', 'itemType'])('reports that an unknown %s limits the effect', (field) => {
-    expect(summarize({ [field]: 'FutureValue' })).toBe('Attack +10% (Conditions apply)');
+    expect(summarizeEffect({ [field]: 'FutureValue' })).toBe('Attack +10% (Conditions apply)');
   });
 
   it('reports that an unknown activation limits the effect', () => {
